@@ -1,0 +1,27 @@
+export const CALL_DIRECTIONS = ['in', 'out'] as const;
+export type CallDirection = (typeof CALL_DIRECTIONS)[number];
+
+export const CALL_RESULTS = ['answered', 'missed', 'declined', 'failed'] as const;
+export type CallResult = (typeof CALL_RESULTS)[number];
+
+/** `callRecords/{id}`. The caller's name is matched on the phone and is never part of it. */
+export interface CallRecord {
+  id: string;
+  companyId: string;
+  userId: string;
+  /** The id that the phone and the PBX share for this call. */
+  callId: string;
+  direction: CallDirection;
+  result: CallResult;
+  remoteNumber: string;
+  /** `matchKey(remoteNumber)`, by which customers are linked. */
+  numberKey: string | null;
+  startedAt: number;
+  durationSec: number;
+  customerId: string | null;
+}
+
+/** The one definition of a missed call, for the Missed list and the statistics alike. */
+export function isMissed(call: Pick<CallRecord, 'direction' | 'result'>): boolean {
+  return call.direction === 'in' && call.result !== 'answered';
+}

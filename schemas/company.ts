@@ -1,0 +1,23 @@
+import type { PbxSettings } from './sip-account';
+
+/** `companies/{id}`. The id is the part of a login after the `@`. Server only. */
+export interface Company {
+  id: string;
+  name: string;
+  suspended: boolean;
+  pbx: PbxSettings | null;
+  /** SHA-256 of the secret that the PBX sends to its webhook. */
+  pbxSecretHash: string | null;
+  createdAt: number;
+}
+
+/** `admins/{id}`. Administrators work in the dashboard and are not employees. Server only. */
+export interface Admin {
+  id: string;
+  companyId: string;
+  login: string;
+  displayName: string;
+  active: boolean;
+  suspended: boolean;
+  validSince: number;
+}

@@ -1,0 +1,16 @@
+import type { LineSchedule } from '@/platform/sip-engine';
+
+const SECOND = 1000;
+
+export const LINE_SCHEDULE: LineSchedule = {
+  renewSec: 300,
+  backoffMs: [2, 4, 8, 16, 32, 60].map((seconds) => seconds * SECOND),
+  attemptTimeoutMs: 10 * SECOND,
+  // With the renewals this stays under two radio wake-ups a minute.
+  probeAfterMs: 35 * SECOND,
+  probeTimeoutMs: 4 * SECOND,
+  refusedRetryMs: 30 * 60 * SECOND,
+  ringTimeoutMs: 90 * SECOND,
+  inviteTimeoutMs: 20 * SECOND,
+  mediaTimeoutMs: 30 * SECOND,
+};
