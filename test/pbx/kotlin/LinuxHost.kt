@@ -1,0 +1,57 @@
+package lab
+
+import app.offhook.telephony.engine.EngineHost
+import org.linphone.core.Call
+import org.linphone.core.Core
+import org.linphone.core.CoreListenerStub
+import org.linphone.core.StreamType
+import java.io.File
+import java.util.concurrent.Executors
+import java.util.concurrent.Future
+import java.util.concurrent.TimeUnit
+
+/** Gives the engine a thread, and sound files in place of a microphone and a speaker. */
+class LinuxHost(override val journalFile: File, private val microphone: String, private val speaker: String) :
+    EngineHost {
+    private val thread = Executors.newSingleThreadScheduledExecutor()
+    private val delayed = HashMap<Runnable, Future<*>>()
+    private lateinit var digitFallback: DigitFallback
+
+    override val context: Any? = null
+
+    override fun elapsedMs(): Long = TimeUnit.NANOSECONDS.toMillis(System.nanoTime())
+
+    override fun post(task: Runnable, delayMs: Long) {
+        val future = thread.schedule({ runCatching(task::run).onFailure(::crash) }, delayMs, TimeUnit.MILLISECONDS)
+        if (delayMs > 0) delayed[task] = future
+    }
+
+    override fun cancel(task: Runnable) {
+        delayed.remove(task)?.cancel(false)
+    }
+
+    override fun prepare(core: Core) {
+        core.useFiles = true
+        core.playFile = microphone
+        core.recordFile = speaker
+        digitFallback = DigitFallback(core.useInfoForDtmf).also(core::addListener)
+    }
+}
+
+/**
+ * The phone's liblinphone sends INFO digits only where RFC 4733 was not negotiated. Version 5.1
+ * sends both, so this chooses for it. In the lab, only an offer without those events has no `fmtp`.
+ */
+private class DigitFallback(private val enabledByEngine: Boolean) : CoreListenerStub() {
+    override fun onCallStateChanged(core: Core, call: Call, state: Call.State?, message: String) {
+        if (state != Call.State.StreamsRunning) return
+        val formats = call.remoteParams?.getCustomSdpMediaAttribute(StreamType.Audio, "fmtp")
+        core.useInfoForDtmf = enabledByEngine && formats == null
+    }
+}
+
+/** An exception on the engine's thread ends the app on a phone, so it ends the host too. */
+private fun crash(error: Throwable) {
+    error.printStackTrace()
+    Runtime.getRuntime().halt(1)
+}

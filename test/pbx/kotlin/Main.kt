@@ -1,0 +1,28 @@
+package lab
+
+import app.offhook.telephony.engine.SipEngine
+import app.offhook.telephony.engine.execute
+import app.offhook.telephony.engine.toMap
+import com.google.gson.GsonBuilder
+import java.io.File
+
+private class Request(val id: Int, val name: String, val args: List<Any?>)
+
+private val json = GsonBuilder().serializeNulls().create()
+
+// The library's log shares standard output, and may have left a line unfinished.
+private fun send(vararg fields: Pair<String, Any?>) = print("\n${json.toJson(mapOf(*fields))}\n")
+
+/** Serves the engine as lines of JSON. test/pbx/hosted-engine.ts is the other side. */
+fun main(arguments: Array<String>) {
+    val (journal, microphone, speaker) = arguments
+    val engine = SipEngine(LinuxHost(File(journal), microphone, speaker))
+    engine.addListener { send("event" to it.toMap()) }
+
+    for (line in generateSequence(::readlnOrNull)) {
+        val request = json.fromJson(line, Request::class.java)
+        runCatching { engine.execute(request.name, request.args) { send("id" to request.id, "result" to it) } }
+            .onFailure { send("id" to request.id, "error" to it.toString()) }
+    }
+    Runtime.getRuntime().halt(0)
+}
