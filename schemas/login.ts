@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 const LOGIN = /^[a-z0-9]+(?:[._-][a-z0-9]+)*@[a-z0-9]+(?:-[a-z0-9]+)*$/;
 const MAX_LOGIN_LENGTH = 100;
 
@@ -15,3 +17,8 @@ export function parseLogin(typed: string): string | null {
 export function loginToEmail(login: string): string {
   return `${login}.offhook.invalid`;
 }
+
+export const signInSchema = z.object({
+  login: z.string().refine((typed) => parseLogin(typed) !== null),
+  password: z.string().min(1),
+});

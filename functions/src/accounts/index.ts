@@ -1,0 +1,4 @@
+import type { Server } from '../core/server';
+
+export const accountHandlers = {};
+export async function sweepAccounts(_server: Server): Promise<void> {}
