@@ -1,2 +1,2 @@
-/** What chats need of the phone: media store, pickers, files and notifications. */
+/** What chats need of the phone: pickers, files and notifications. */
 export type ChatParts = object;

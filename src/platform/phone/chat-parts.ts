@@ -1,0 +1,3 @@
+import type { ChatParts } from '../chat-parts';
+
+export const phoneChatParts: ChatParts = {};

@@ -1,0 +1,7 @@
+import type { Account } from '../session/account';
+
+export type Audio = object;
+
+export function startAudio(_account: Account): Audio {
+  return {};
+}

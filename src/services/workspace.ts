@@ -1,0 +1,43 @@
+import { startAudio, type Audio } from './audio';
+import { startCalling, type Calling } from './calling';
+import { startChat, type Chat } from './chat';
+import { startDeviceReport, type DeviceReport } from './device/device-report';
+import { startDirectory, type Directory } from './directory/directory';
+import { startInbox, type Inbox } from './inbox';
+import type { Account } from './session/account';
+
+/** Every service of a signed-in employee. It starts without React, for the task with no screen. */
+export interface Workspace {
+  account: Account;
+  directory: Directory;
+  calling: Calling;
+  audio: Audio;
+  chat: Chat;
+  inbox: Inbox;
+  device: DeviceReport;
+  /** How many messages and calls have not reached the server. Signing out would lose them. */
+  unsentCount(): number;
+  sync(): Promise<void>;
+}
+
+export function startWorkspace(account: Account): Workspace {
+  const directory = startDirectory(account);
+  const calling = startCalling(account, directory);
+  const chat = startChat(account, directory);
+  return {
+    account,
+    directory,
+    calling,
+    audio: startAudio(account),
+    chat,
+    inbox: startInbox(account, directory, chat),
+    device: startDeviceReport(account, calling.line.store),
+    unsentCount: () => calling.unsentCount() + chat.unsentCount(),
+    async sync() {
+      await Promise.all([
+        calling.sync().catch(account.log.failure('syncing calls')),
+        chat.sync().catch(account.log.failure('syncing messages')),
+      ]);
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { enUS } from 'date-fns/locale/en-US';
+import { ru } from 'date-fns/locale/ru';
+import type { TFunction } from 'i18next';
+
+/** Dates in the user's language and the phone's time zone. */
+export interface DateWords {
+  /** 2:05 PM */
+  time: (at: number) => string;
+  /** Jan 8, with the year if it is another one. */
+  date: (at: number) => string;
+  /** Today, Yesterday, or Friday, January 8: for the heading of a day. */
+  day: (at: number) => string;
+  /** The time if today, otherwise Yesterday or the date: for the corner of a row. */
+  recent: (at: number) => string;
+}
+
+export function dateWords(language: string, t: TFunction): DateWords {
+  const options = { locale: language === 'ru' ? ru : enUS };
+  const daysAgo = (at: number): number => differenceInCalendarDays(Date.now(), at);
+  const time = (at: number): string => format(at, 'p', options);
+  const date = (at: number): string =>
+    format(at, t(isThisYear(at) ? 'dates.short' : 'dates.shortWithYear'), options);
+  return {
+    time,
+    date,
+    day: (at) =>
+      [t('dates.today'), t('dates.yesterday')][daysAgo(at)] ??
+      format(at, t(isThisYear(at) ? 'dates.long' : 'dates.longWithYear'), options),
+    recent: (at) => [time(at), t('dates.yesterday')][daysAgo(at)] ?? date(at),
+  };
+}
+
+/** 0:07, 12:30 or 1:02:03. */
+export function formatDuration(totalSeconds: number): string {
+  const whole = Math.max(0, Math.floor(totalSeconds));
+  const pad = (part: number): string => String(part).padStart(2, '0');
+  const [hours, minutes] = [Math.floor(whole / 3600), Math.floor(whole / 60) % 60];
+  return `${hours > 0 ? `${hours}:${pad(minutes)}` : minutes}:${pad(whole % 60)}`;
+}
