@@ -1,0 +1,1 @@
+export async function seedCalls(..._args: unknown[]): Promise<void> {}

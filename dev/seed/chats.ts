@@ -1,0 +1,1 @@
+export async function seedChats(..._args: unknown[]): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function seedConversations(..._args: unknown[]): Promise<void> {}

@@ -1,0 +1,62 @@
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { appendFileSync } from 'node:fs';
+import path from 'node:path';
+import { STATE_ROOT, type StackContext } from './context';
+
+export function requireProgram(command: string, args: string[], advice: string): void {
+  if (spawnSync(command, args, { stdio: 'ignore' }).status !== 0) throw new Error(advice);
+}
+
+interface Program {
+  name: string;
+  command: string;
+  args: string[];
+  cwd: string;
+  env?: Record<string, string>;
+  /** What a server prints once it is up. Without it, the program is run to its end. */
+  ready?: RegExp;
+}
+
+export function logFileOf(name: string): string {
+  return path.join(STATE_ROOT, `${name}.log`);
+}
+
+/** Runs a program with its output in a log file. It and its children end with the stack. */
+export function runProgram(context: StackContext, program: Program): Promise<void> {
+  const { name, command, args, cwd, env, ready } = program;
+  const child = spawn(command, args, {
+    cwd,
+    env: { ...process.env, ...env },
+    stdio: ['ignore', 'pipe', 'pipe'],
+    // A group of its own, so that Ctrl-C reaches it once, through the stack.
+    detached: true,
+  });
+  const exited = once(child, 'exit');
+  let running = true;
+  const interrupt = (): void => {
+    if (running && child.pid) process.kill(-child.pid, 'SIGINT');
+    running = false;
+  };
+  child.on('exit', () => (running = false));
+  process.on('exit', interrupt);
+  context.onStop(() => {
+    interrupt();
+    return exited;
+  });
+
+  return new Promise((resolve, reject) => {
+    let recent = '';
+    const read = (chunk: Buffer): void => {
+      appendFileSync(logFileOf(name), chunk, { flag: recent ? 'a' : 'w' });
+      recent = (recent + chunk.toString()).slice(-4000);
+      if (ready?.test(recent)) resolve();
+    };
+    child.stdout.on('data', read);
+    child.stderr.on('data', read);
+    exited.then(([code]) => {
+      if (code === 0 && !ready) resolve();
+      else reject(new Error(`The ${name} stopped:\n${recent}`));
+    }, reject);
+  });
+}

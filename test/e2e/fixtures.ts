@@ -1,0 +1,76 @@
+import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import type { HandsetSettings } from '../../dev/browser/handset';
+import type { SeededCompany } from '../../dev/seed/company';
+import { urlOf } from '../../dev/stack/addresses';
+import { newCompany } from '../support/company';
+import { testPorts } from '../support/stack';
+
+export { expect };
+
+const ALL_GRANTED = Object.fromEntries(
+  ['microphone', 'notifications', 'contacts', 'bluetooth', 'background', 'fullScreen'].map(
+    (name) => [name, 'granted'],
+  ),
+);
+
+type Credentials = { login: string; password: string };
+type PhoneOptions = Partial<HandsetSettings> & { browser?: BrowserContextOptions };
+
+export async function signIn(page: Page, { login, password }: Credentials) {
+  await page.getByLabel(/^(Login|Логин)$/).fill(login);
+  await page.getByLabel(/^(Password|Пароль)$/).fill(password);
+  await page.keyboard.press('Enter');
+}
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
+export const test = base.extend<{
+  /** A company of this test's own: see `newCompany`. */
+  company: SeededCompany;
+  /** A page with storage of its own. An uncaught error in it fails the test. */
+  newPage: (options?: BrowserContextOptions) => Promise<Page>;
+  /** The app on a handset with every permission granted, signed in if an employee is given. */
+  openPhone: (employee?: Credentials, options?: PhoneOptions) => Promise<Page>;
+}>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from here
+  company: async ({}, use) => use(await newCompany()),
+
+  async newPage({ browser }, use) {
+    const contexts = [];
+    const errors = [];
+    await use(async (options) => {
+      const context = await browser.newContext({ reducedMotion: 'reduce', ...options });
+      contexts.push(context);
+      context.on('weberror', (error) => errors.push(error.error().stack));
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(errors).toEqual([]);
+  },
+
+  async openPhone({ newPage }, use) {
+    await use(async (employee, { permissions, contacts = [], browser } = {}) => {
+      const page = await newPage(browser);
+      const state = { permissions: { ...ALL_GRANTED, ...permissions }, contacts };
+      await page.addInitScript(
+        (handset) => void (localStorage['handset:main'] ??= handset),
+        JSON.stringify({ state, version: 0 }),
+      );
+      await page.goto(urlOf(testPorts().app));
+      if (!employee) return page;
+
+      await signIn(page, employee);
+      const skip = button(page, /^(Skip|Пропустить)$/);
+      const home = page.getByRole('tablist');
+      // Whatever the test withheld is skipped, as its user would.
+      await expect(async () => {
+        if (await skip.isVisible()) await skip.click();
+        expect(await home.isVisible()).toBe(true);
+      }).toPass({ intervals: [50], timeout: 40_000 });
+      return page;
+    });
+  },
+});

@@ -1,0 +1,3 @@
+import { startTestStack } from './start-test-stack';
+
+export default () => startTestStack('built');
