@@ -1,0 +1,14 @@
+import { defineConfig } from '@playwright/test';
+import base from '../../playwright.config';
+
+export default defineConfig({
+  ...base,
+  testDir: '.',
+  outputDir: '../../test-results',
+  globalSetup: '../support/pages-setup.ts',
+  timeout: 300_000,
+  projects: [
+    { name: 'en', use: { locale: 'en-US' } },
+    { name: 'ru', use: { locale: 'ru-RU' } },
+  ],
+});
