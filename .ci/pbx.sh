@@ -38,5 +38,5 @@ fi
 
 if [ ! -x "$tools/kotlin/bin/kotlinc" ]; then
   micromamba create --yes --quiet --no-deps --prefix "$tools/kotlin" --channel conda-forge \
-    kotlin=2.1.0 ktlint=1.8
+    kotlin=2.1.0
 fi

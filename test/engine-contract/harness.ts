@@ -7,7 +7,8 @@ export interface Ear {
   hearsTone(): Promise<boolean>;
 }
 
-export type FarEndState = 'idle' | 'calling' | 'ringing' | 'connected';
+/** `held` means that the other side has put it on hold. */
+export type FarEndState = 'idle' | 'calling' | 'ringing' | 'connected' | 'held';
 
 /** Another registered phone on the same PBX. It rings (180) until told what to do. */
 export interface FarEnd extends Ear {

@@ -6,8 +6,8 @@ export const LINE_SCHEDULE: LineSchedule = {
   renewSec: 300,
   backoffMs: [2, 4, 8, 16, 32, 60].map((seconds) => seconds * SECOND),
   attemptTimeoutMs: 10 * SECOND,
-  // With the renewals this stays under two radio wake-ups a minute.
-  probeAfterMs: 35 * SECOND,
+  // A probe also renews the registration, so an idle line wakes the radio this often and no more.
+  probeAfterMs: 45 * SECOND,
   probeTimeoutMs: 4 * SECOND,
   refusedRetryMs: 30 * 60 * SECOND,
   ringTimeoutMs: 90 * SECOND,

@@ -17,12 +17,19 @@ private fun send(vararg fields: Pair<String, Any?>) = print("\n${json.toJson(map
 fun main(arguments: Array<String>) {
     val (journal, microphone, speaker) = arguments
     val engine = SipEngine(LinuxHost(File(journal), microphone, speaker))
+    val shade = Shade(engine)
     engine.addListener { send("event" to it.toMap()) }
 
     for (line in generateSequence(::readlnOrNull)) {
         val request = json.fromJson(line, Request::class.java)
-        runCatching { engine.execute(request.name, request.args) { send("id" to request.id, "result" to it) } }
-            .onFailure { send("id" to request.id, "error" to it.toString()) }
+        val reply = { result: Any? -> send("id" to request.id, "result" to result) }
+        runCatching {
+            when (request.name) {
+                "shadeButtons" -> reply(shade.buttons())
+                "pressInShade" -> reply(shade.press(request.args[0] as String))
+                else -> engine.execute(request.name, request.args, reply)
+            }
+        }.onFailure { send("id" to request.id, "error" to it.toString()) }
     }
     Runtime.getRuntime().halt(0)
 }

@@ -17,7 +17,10 @@ const JAVA_EDITS: Edit[] = [
   [/\bNonNull\b/g, 'NotNull'],
   [/mediastream\.Log;/g, 'core.tools.Log;'],
   [/^import (android|org\.linphone\.mediastream).*|^.*android\.util\.Log.*/gm, ''],
-  [/System\.loadLibrary\("c\+\+_shared"\).*?dumpCapabilities\(\)/s, 'System.loadLibrary("binding")'],
+  [
+    /System\.loadLibrary\("c\+\+_shared"\).*?dumpCapabilities\(\)/s,
+    'System.loadLibrary("binding")',
+  ],
   [/\w+ (native )?org\.linphone\.mediastream\.Factory \w+\(.*?\)(;| \{.*?\})/gs, ''],
 ];
 
@@ -60,7 +63,10 @@ async function generate(cwd: string): Promise<void> {
   await cp(path.join(SOURCE, 'coreapi/help/doc/doxygen/Doxyfile.in'), path.join(cwd, 'Doxyfile'));
   await edit(path.join(cwd, 'Doxyfile'), [
     [/@DOXYGEN_INPUT@/, `${HEADERS} ${HEADERS}/api ${HEADERS}/enums`],
-    [/$/, '\nGENERATE_HTML=NO\nGENERATE_LATEX=NO\nGENERATE_MAN=NO\nFILE_PATTERNS=*.h\nRECURSIVE=NO\n'],
+    [
+      /$/,
+      '\nGENERATE_HTML=NO\nGENERATE_LATEX=NO\nGENERATE_MAN=NO\nFILE_PATTERNS=*.h\nRECURSIVE=NO\n',
+    ],
   ]);
   await runTool('doxygen', [], { cwd });
 

@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { cached } from '../cached';
 import { ROOT, TOOLS } from '../paths';
@@ -10,7 +9,7 @@ const SOURCE_FOLDERS = [
   path.join(MODULE, 'engine'),
   path.join(MODULE, 'controls'),
   path.join(ROOT, 'test/pbx/kotlin'),
-].filter(existsSync);
+];
 
 // Many short-lived hosts run side by side, so start-up time and size matter more than speed.
 const JVM_OPTIONS = ['-Xmx32m', '-XX:+UseSerialGC', '-XX:TieredStopAtLevel=1', '-XX:-UsePerfData'];

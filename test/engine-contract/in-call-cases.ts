@@ -1,0 +1,86 @@
+import assert from 'node:assert/strict';
+import type { ContractCase } from './harness';
+import { reaches } from './phone';
+import { conversation, hearEachOther } from './steps';
+import { until } from './until';
+
+export const IN_CALL_CASES: ContractCase[] = [
+  {
+    title: 'either side can hold, and audio is back both ways after each resume',
+    async run(harness) {
+      const { phone, farEnd, id } = await conversation(harness);
+      await harness.engine.setHeld(id, true);
+      await phone.call({ id, held: true });
+      await reaches(farEnd, 'held');
+      await harness.engine.setHeld(id, false);
+      await reaches(farEnd, 'connected');
+      await hearEachOther(harness, farEnd);
+
+      await farEnd.setHeld(true);
+      await phone.call({ id, held: false, heldByRemote: true });
+      await until('the far end to stop listening', async () => !(await farEnd.hearsTone()));
+      await farEnd.setHeld(false);
+      await phone.call({ id, heldByRemote: false });
+      await hearEachOther(harness, farEnd);
+    },
+  },
+  {
+    title: 'of hold, resume and hold tapped in a row, the last one counts',
+    async run(harness) {
+      const { phone, farEnd, id } = await conversation(harness);
+      await Promise.all([true, false, true].map((held) => harness.engine.setHeld(id, held)));
+      await reaches(farEnd, 'held');
+      await Promise.all([false, true, false].map((held) => harness.engine.setHeld(id, held)));
+      await reaches(farEnd, 'connected');
+      await hearEachOther(harness, farEnd);
+      await phone.call({ id, held: false });
+    },
+  },
+  {
+    title: 'mute silences the microphone only, also across a hold',
+    async run(harness) {
+      const { phone, farEnd, id } = await conversation(harness);
+      await harness.engine.setMuted(id, true);
+      await phone.call({ id, muted: true });
+      await until('silence at the far end', async () => !(await farEnd.hearsTone()));
+
+      await harness.engine.setHeld(id, true);
+      await reaches(farEnd, 'held');
+      await harness.engine.setHeld(id, false);
+      await reaches(farEnd, 'connected');
+      await until('the far end to be heard', () => harness.hearsTone());
+      assert.equal(await farEnd.hearsTone(), false);
+
+      await harness.engine.setMuted(id, false);
+      await hearEachOther(harness, farEnd);
+    },
+  },
+  {
+    title: 'quickly typed keypad digits reach the far end once each, in order',
+    async run(harness) {
+      const { farEnd, id } = await conversation(harness);
+      for (const digit of '1104*#') await harness.engine.sendDigit(id, digit);
+      await until('the last digit', async () => (await farEnd.digits()).endsWith('#'));
+      assert.equal(await farEnd.digits(), '1104*#');
+    },
+  },
+  {
+    title: 'a failed transfer keeps the call, and a good one joins the other two',
+    needs: 'transfer',
+    async run(harness) {
+      const { phone, farEnd, id } = await conversation(harness);
+      const colleague = await harness.farEnd();
+      await harness.engine.transfer(id, '999');
+      await until('the transfer to fail', () => phone.eventsOf('transfer-failed')[0]);
+      await phone.call({ id, transferring: false, heldByRemote: false });
+      await hearEachOther(harness, farEnd);
+
+      await harness.engine.transfer(id, colleague.number);
+      await reaches(colleague, 'ringing');
+      await phone.call({ id, transferring: true });
+      await colleague.answer();
+      await phone.ended(id, 'transferred');
+      await hearEachOther(farEnd, colleague);
+    },
+  },
+];

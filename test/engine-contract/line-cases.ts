@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+import type { ContractCase } from './harness';
+import { Phone, reaches } from './phone';
+import { pair } from './steps';
+import { until } from './until';
+
+const NEVER = 3_600_000;
+
+export const LINE_CASES: ContractCase[] = [
+  {
+    title: 'starting again changes nothing, and stopping ends the call and the line',
+    async run(harness) {
+      const { phone, farEnd } = await pair(harness);
+      const id = await phone.talkTo(farEnd);
+      await phone.start();
+      await harness.engine.stop();
+
+      await phone.ended(id, 'hung-up');
+      await reaches(farEnd, 'idle');
+      await phone.line('unregistered');
+      const states = phone.eventsOf('line').map(({ line }) => line.registrationState);
+      assert.deepEqual(states, ['registering', 'registered', 'unregistered']);
+    },
+  },
+  {
+    title: 'a refused password is reported, and only a tap or a new password tries again',
+    async run(harness) {
+      const { engine, pbx } = harness;
+      const phone = new Phone(harness);
+      await phone.start({ inviteTimeoutMs: 2000 }, { password: 'mistyped' });
+      await phone.line('failed', 'password-refused');
+      const reports = phone.eventsOf('line').length;
+
+      await engine.probe();
+      await engine.networkChanged(true);
+      // This call's deadline outlasts the whole back-off of the tests.
+      await engine.expectCall('pushed', '102');
+      await phone.ended('pushed', 'no-answer');
+      assert.equal(phone.eventsOf('line').length, reports);
+      const refusals = await pbx.refusals();
+      assert.ok(refusals >= 1 && refusals <= 3, `${refusals} refused attempts`);
+
+      await engine.retry();
+      await until('one more attempt', async () => (await pbx.refusals()) > refusals);
+      await phone.start();
+      await phone.line('registered');
+    },
+  },
+  {
+    title: 'the line keeps retrying through an outage of the PBX, and then rings',
+    async run(harness) {
+      const phone = await Phone.registered(harness);
+      await harness.pbx.stop();
+      const failures = (): unknown[] =>
+        phone.eventsOf('line').filter(({ line }) => line.registrationState === 'failed');
+      await until('three failed attempts', () => failures().length >= 3);
+      await phone.line('failed', 'unreachable');
+
+      await harness.pbx.start();
+      await phone.line('registered');
+      await phone.rungBy(await harness.farEnd());
+    },
+  },
+  {
+    title: 'with no network a call fails, and a new network registers without the back-off',
+    async run(harness) {
+      const phone = await Phone.registered(harness, { backoffMs: [NEVER] });
+      await harness.engine.networkChanged(false);
+      await phone.line('failed', 'no-network');
+      await harness.engine.dial('offline', '102');
+      await phone.ended('offline', 'failed');
+
+      await harness.engine.networkChanged(true);
+      await phone.line('registered');
+    },
+  },
+  {
+    title: 'an idle line finds a silently dead connection by itself, and then rings',
+    needs: 'silent-loss',
+    async run(harness) {
+      const { phone, farEnd } = await pair(harness, { probeAfterMs: 1000, probeTimeoutMs: 1500 });
+      const reports = phone.eventsOf('line').length;
+      await harness.pbx.silenceConnection();
+      await until('the loss to be noticed', () => phone.eventsOf('line').length > reports);
+      await phone.line('registered');
+      await phone.rungBy(farEnd);
+    },
+  },
+  {
+    title: 'a probe on waking finds a silently dead connection',
+    needs: 'silent-loss',
+    async run(harness) {
+      const { engine, pbx } = harness;
+      const phone = await Phone.registered(harness, { probeAfterMs: NEVER, probeTimeoutMs: 500 });
+      await pbx.silenceConnection();
+      const registrations = await pbx.registrations();
+      await engine.probe();
+      await until('a new registration', async () => (await pbx.registrations()) > registrations);
+      await phone.line('registered');
+    },
+  },
+];

@@ -1,0 +1,124 @@
+import assert from 'node:assert/strict';
+import { Phone, reaches } from '../../engine-contract/phone';
+import { announcedCall, conversation, hearEachOther, pair } from '../../engine-contract/steps';
+import { until } from '../../engine-contract/until';
+import type { LabCase, LabHarness } from '../harness';
+
+async function roam({ lab, engine }: LabHarness): Promise<void> {
+  lab.network.changePhoneAddress();
+  await engine.networkChanged(true);
+}
+
+export const NETWORK_CASES: LabCase[] = [
+  {
+    title: 'a call survives a change of address, and the far end can still hang up',
+    async run(harness) {
+      const { phone, farEnd, id } = await conversation(harness);
+      await roam(harness);
+      await until('"Reconnecting"', () => phone.history(id).some((call) => call.reconnecting));
+      await phone.call({ id, reconnecting: false });
+      await hearEachOther(harness, farEnd);
+      await farEnd.hangUp();
+      await phone.ended(id, 'remote-hung-up');
+    },
+  },
+  {
+    title: 'a call survives changes of address that interrupt its repair',
+    async run(harness) {
+      const { phone, farEnd, id } = await conversation(harness);
+      for (let change = 0; change < 3; change++) {
+        await roam(harness);
+        await phone.line('registered');
+      }
+      await phone.call({ id, reconnecting: false });
+      await hearEachOther(harness, farEnd);
+      await harness.engine.setHeld(id, true);
+      await reaches(farEnd, 'held');
+    },
+  },
+  {
+    title: 'a held call stays held through a change of address, and resumes',
+    async run(harness) {
+      const { phone, farEnd, id } = await conversation(harness);
+      await harness.engine.setHeld(id, true);
+      await reaches(farEnd, 'held');
+      await until('the hold to be in force', async () => !(await harness.hearsTone()));
+      await roam(harness);
+      await phone.call({ id, held: true, reconnecting: false });
+      await reaches(farEnd, 'held');
+
+      await harness.engine.setHeld(id, false);
+      await reaches(farEnd, 'connected');
+      await hearEachOther(harness, farEnd);
+    },
+  },
+  {
+    title: 'a ringing call can be answered after a change of address',
+    async run(harness) {
+      const { phone, farEnd } = await pair(harness);
+      const id = await phone.rungBy(farEnd);
+      await roam(harness);
+      await harness.engine.answer(id);
+      await phone.call({ id, phase: 'connected' });
+      await hearEachOther(harness, farEnd);
+    },
+  },
+  {
+    title: 'a call goes on through a restart of the PBX',
+    async run(harness) {
+      const { phone, farEnd, id } = await conversation(harness);
+      await harness.pbx.stop();
+      await phone.line('failed', 'unreachable');
+      await harness.pbx.start();
+      await phone.line('registered');
+      await hearEachOther(harness, farEnd);
+      await phone.call({ id, phase: 'connected', reconnecting: false });
+    },
+  },
+  {
+    title: 'a call whose media does not come back ends with that reason',
+    async run(harness) {
+      const { phone, id } = await conversation(harness, { mediaTimeoutMs: 4000 });
+      harness.lab.network.drop('iifname eth0');
+      await phone.ended(id, 'media-lost');
+      assert.equal(phone.history(id).at(-1)?.reconnecting, true);
+    },
+  },
+  {
+    title: 'with 5% of packets lost both sides hear the tone, and the loss is reported',
+    async run(harness) {
+      harness.lab.network.drop('iifname eth0 meta l4proto { tcp, udp } numgen inc mod 20 == 19');
+      const { phone, farEnd, id } = await conversation(harness);
+      await until('a report of the loss', () =>
+        phone
+          .eventsOf('quality')
+          .find(({ quality }) => quality.lossPercent >= 3 && quality.lossPercent <= 8),
+      );
+      await hearEachOther(harness, farEnd);
+      assert.ok(phone.history(id).every((call) => !call.reconnecting));
+    },
+  },
+  {
+    title: 'an attempt that gets no answer after roaming times out and is repeated',
+    async run(harness) {
+      const phone = await Phone.registered(harness, { attemptTimeoutMs: 2000 });
+      harness.lab.network.drop('iifname eth0');
+      await roam(harness);
+      await phone.line('failed', 'unreachable');
+      harness.lab.network.heal();
+      await phone.line('registered');
+    },
+  },
+  {
+    title: 'a push rescues a call that the PBX sent down a dead connection',
+    async run(harness) {
+      const { phone, farEnd } = await pair(harness, { probeTimeoutMs: 500 });
+      await harness.pbx.silenceConnection();
+      const id = await announcedCall(harness, farEnd);
+      await harness.engine.expectCall(id, farEnd.number);
+      await harness.engine.answer(id);
+      await phone.call({ id, phase: 'connected' });
+      await hearEachOther(harness, farEnd);
+    },
+  },
+];

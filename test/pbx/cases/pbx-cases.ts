@@ -1,0 +1,104 @@
+import assert from 'node:assert/strict';
+import { Phone, reaches } from '../../engine-contract/phone';
+import { announcedCall, hearEachOther, pair } from '../../engine-contract/steps';
+import { until } from '../../engine-contract/until';
+import type { LabCase, LabHarness } from '../harness';
+import { PHONE_EXTENSION } from '../lab/kamailio';
+import { BARESIP } from '../lab/peer-kinds';
+
+async function assertNotices({ pbx }: LabHarness, id: string, events: string[]): Promise<void> {
+  const posted = async (): Promise<string[]> =>
+    (await pbx.notices()).flatMap(({ callId, event }) => (callId === id ? event : []));
+  await until('the last notice', async () => (await posted()).includes('ended'));
+  assert.deepEqual(await posted(), events);
+}
+
+export const PBX_CASES: LabCase[] = [
+  {
+    title: 'calls to and from another make of phone carry G.711, and the webhook hears of them',
+    async run(harness) {
+      const [phone, farEnd] = await Promise.all([
+        Phone.registered(harness),
+        harness.lab.peer(BARESIP),
+      ]);
+      const incoming = await phone.rungBy(farEnd);
+      await harness.engine.answer(incoming);
+      await hearEachOther(harness, farEnd);
+      await harness.engine.hangUp(incoming);
+      await reaches(farEnd, 'idle');
+      await assertNotices(harness, incoming, ['incoming', 'answered', 'ended']);
+
+      const outgoing = await phone.talkTo(farEnd);
+      await hearEachOther(harness, farEnd);
+      await harness.engine.sendDigit(outgoing, '7');
+      assert.equal(await until('the digit', () => farEnd.digits()), '7');
+    },
+  },
+  {
+    title: 'a call taken on the desk phone ends as answered elsewhere',
+    async run(harness) {
+      const { lab } = harness;
+      const { phone, farEnd } = await pair(harness);
+      const desk = await lab.peer(BARESIP, { ...lab.farPlace(), extension: PHONE_EXTENSION });
+      const id = await phone.rungBy(farEnd);
+      await reaches(desk, 'ringing');
+      await desk.answer();
+      await phone.ended(id, 'answered-elsewhere');
+    },
+  },
+  {
+    title: 'of the calls that waited for a sleeping phone, only those still there ring',
+    async run(harness) {
+      const [first, gone, last] = await Promise.all([
+        harness.farEnd(),
+        harness.farEnd(),
+        harness.farEnd(),
+      ]);
+      const firstId = await announcedCall(harness, first);
+      const goneId = await announcedCall(harness, gone);
+      const lastId = await announcedCall(harness, last);
+      await gone.hangUp();
+      await assertNotices(harness, goneId, ['incoming', 'ended']);
+
+      const phone = await Phone.registered(harness);
+      await phone.call({ id: firstId, phase: 'offered' });
+      await phone.call({ id: lastId, phase: 'offered' });
+      assert.deepEqual(phone.eventsOf('ended'), []);
+    },
+  },
+  {
+    title: 'stopping takes the registration back, and the line can be started again',
+    async run(harness) {
+      const { phone, farEnd } = await pair(harness);
+      await harness.engine.stop();
+      await until(
+        'the PBX to let go',
+        () => harness.pbx.logged(`unregistered ${PHONE_EXTENSION}`)[0],
+      );
+      await phone.start();
+      await phone.line('registered');
+      await phone.rungBy(farEnd);
+    },
+  },
+  {
+    title: 'the journal outlives the process, even one killed in the middle of a call',
+    async run(harness) {
+      const { engine, hosted } = harness;
+      const { phone, farEnd } = await pair(harness);
+      const forgotten = await phone.ended(await phone.dial('999'), 'not-found');
+      await engine.expectCall('an id, with\nodd characters', 'Аноним %');
+      await engine.hangUp('an id, with\nodd characters');
+      const kept = await phone.ended('an id, with\nodd characters', 'declined');
+      const cutOff = await phone.call({ id: await phone.talkTo(farEnd) });
+      await engine.forget([forgotten.id]);
+      await hosted.relaunch();
+
+      const [first, second, ...rest] = (await engine.snapshot()).journal;
+      assert.deepEqual([first, rest], [kept, []]);
+      assert.deepEqual(
+        [second?.id, second?.connectedAt, second?.reason],
+        [cutOff.id, cutOff.connectedAt, 'failed'],
+      );
+    },
+  },
+];

@@ -1,0 +1,92 @@
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { Phone } from '../../engine-contract/phone';
+import { hearEachOther, pair } from '../../engine-contract/steps';
+import { until } from '../../engine-contract/until';
+import type { LabCase } from '../harness';
+import { OUTSIDE_NUMBER, request, response, runTrunk } from '../lab/trunk';
+
+export const SECURITY_CASES: LabCase[] = [
+  ...(['wrong-authority', 'wrong-host'] as const).map((certificate): LabCase => ({
+    title: `a certificate with the ${certificate.replace('-', ' ')} is refused as such`,
+    async run(harness) {
+      const { pbx } = harness;
+      await pbx.stop();
+      await pbx.start({ certificate });
+      const phone = new Phone(harness);
+      await phone.start();
+      await phone.line('failed', 'certificate');
+      assert.equal(await pbx.registrations(), 0);
+
+      await pbx.stop();
+      await phone.line('failed', 'unreachable');
+    },
+  })),
+  {
+    title: "the company's own authority is trusted only while it is set",
+    async run(harness) {
+      const phone = await Phone.registered(harness);
+      await phone.start({}, { caCertificate: null });
+      await phone.line('failed', 'certificate');
+      await phone.start();
+      await phone.line('registered');
+    },
+  },
+  {
+    title: 'an outbound proxy is used in place of the server, and a bad address is reported',
+    async run(harness) {
+      const { server, port } = harness.account;
+      const phone = new Phone(harness);
+      await phone.start({}, { server: 'not a host' });
+      await phone.line('failed', 'not-configured');
+
+      await phone.start({}, { port: port + 1, outboundProxy: `${server}:${port}` });
+      await phone.line('registered');
+      await phone.talkTo(await harness.farEnd());
+    },
+  },
+  {
+    title: 'an offer without SRTP never rings, and is logged as not encrypted',
+    async run(harness) {
+      await harness.pbx.stop();
+      await harness.pbx.start({ phoneMedia: 'RTP/AVP' });
+      const phone = await Phone.registered(harness);
+      const steps = [request('INVITE'), response(100, true), response(488), request('ACK')];
+      const trunkPassed = await runTrunk(harness.lab.network, steps);
+      await trunkPassed();
+
+      const { call } = await until('the call to end', () => phone.eventsOf('ended')[0]);
+      assert.equal((await phone.ended(call.id, 'not-encrypted')).remoteNumber, OUTSIDE_NUMBER);
+      assert.deepEqual(phone.eventsOf('call'), []);
+    },
+  },
+  {
+    title: 'a call keyed by DTLS has audio both ways',
+    async run(harness) {
+      const phone = new Phone(harness);
+      await phone.start({}, { mediaEncryption: 'dtls' });
+      await phone.line('registered');
+      const farEnd = await harness.farEnd();
+      await phone.talkTo(farEnd);
+      await hearEachOther(harness, farEnd);
+    },
+  },
+  {
+    title: 'the password is in none of the files and logs that the engine writes',
+    async run(harness) {
+      const { phone, farEnd } = await pair(harness);
+      const id = await phone.talkTo(farEnd);
+      await harness.engine.hangUp(id);
+      await phone.ended(id, 'hung-up');
+      await harness.hosted.relaunch();
+
+      const written = readdirSync(harness.hosted.folder, { recursive: true, withFileTypes: true })
+        .filter((entry) => entry.isFile())
+        .map((entry) => readFileSync(path.join(entry.parentPath, entry.name), 'latin1'))
+        .join();
+      assert.ok(written.includes(id));
+      assert.ok(!written.includes(harness.account.password));
+    },
+  },
+];

@@ -1,0 +1,101 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import type { EngineEvent, SipEngine } from '@/platform/sip-engine';
+import { fixture } from './lab/fixtures';
+import { hearsOtherTone } from './lab/hearing';
+import type { Network } from './lab/network';
+import type { PeerPlace } from './lab/peer';
+import type { Program } from './lab/program';
+
+type Reply = { id: number; result?: unknown; error?: string };
+type Message = Reply | { event: EngineEvent };
+
+/** A native engine in a process of its own, reached through lines of JSON. */
+export class HostedEngine {
+  readonly engine: SipEngine;
+  program: Program;
+  /** Its home: everything that it writes is here. */
+  readonly folder: string;
+  private readonly listeners = new Set<(event: EngineEvent) => void>();
+  private readonly waiting = new Map<number, (reply: Reply) => void>();
+  private requests = 0;
+
+  /** `host` is the command line of the Kotlin or the Swift host. */
+  constructor(
+    private readonly network: Network,
+    private readonly host: string[],
+    private readonly place: PeerPlace,
+  ) {
+    this.folder = path.join(network.folder, `${place.extension}-engine`);
+    mkdirSync(this.folder);
+    this.program = this.launch();
+    const command =
+      <Result>(name: keyof SipEngine) =>
+      (...args: unknown[]) =>
+        this.request<Result>(name, ...args);
+    this.engine = {
+      start: command('start'),
+      stop: command('stop'),
+      retry: command('retry'),
+      probe: command('probe'),
+      networkChanged: command('networkChanged'),
+      pauseUntil: command('pauseUntil'),
+      expectCall: command('expectCall'),
+      withdrawCall: command('withdrawCall'),
+      dial: command('dial'),
+      answer: command('answer'),
+      hangUp: command('hangUp'),
+      setHeld: command('setHeld'),
+      setMuted: command('setMuted'),
+      sendDigit: command('sendDigit'),
+      transfer: command('transfer'),
+      snapshot: command('snapshot'),
+      forget: command('forget'),
+      subscribe: (listener) => {
+        this.listeners.add(listener);
+        return () => this.listeners.delete(listener);
+      },
+    };
+  }
+
+  /** Also reaches what a host offers beyond the engine. */
+  request<Result>(name: string, ...args: unknown[]): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      const id = ++this.requests;
+      this.program.type(JSON.stringify({ id, name, args }));
+      this.waiting.set(id, ({ result, error }) => {
+        this.waiting.delete(id);
+        if (error) reject(new Error(`${name}: ${error}`));
+        else resolve((result ?? undefined) as Result);
+      });
+    });
+  }
+
+  hearsTone(): Promise<boolean> {
+    return hearsOtherTone(path.join(this.folder, 'heard.wav'), this.place.toneHz);
+  }
+
+  /** As when the system kills the app and starts it again. Only its files are left. */
+  async relaunch(): Promise<void> {
+    await new Promise<void>((resolve) => this.program.once('exit', resolve).kill());
+    this.program = this.launch();
+  }
+
+  private launch(): Program {
+    const journal = path.join(this.folder, 'journal');
+    const sound = [fixture(`${this.place.toneHz}.wav`), path.join(this.folder, 'heard.wav')];
+    return this.network
+      .run(this.place.side, 'engine', [...this.host, journal, ...sound], this.folder)
+      .on('line', (text) => {
+        if (text.startsWith('{')) this.receive(JSON.parse(text) as Message);
+      })
+      .on('exit', () => {
+        this.waiting.forEach((settle, id) => settle({ id, error: 'the engine has ended' }));
+      });
+  }
+
+  private receive(message: Message): void {
+    if ('event' in message) this.listeners.forEach((listener) => listener(message.event));
+    else this.waiting.get(message.id)?.(message);
+  }
+}

@@ -1,0 +1,44 @@
+// Usage: npm run test:pbx -- [kotlin|swift] [words of a title]
+import { availableParallelism } from 'node:os';
+import { describe, it } from 'node:test';
+import { CONTRACT_CASES } from '../engine-contract';
+import { NETWORK_CASES } from './cases/network-cases';
+import { PBX_CASES } from './cases/pbx-cases';
+import { SECURITY_CASES } from './cases/security-cases';
+import { SHADE_CASES } from './cases/shade-cases';
+import { TRUNK_CASES } from './cases/trunk-cases';
+import { labHarness, type LabCase } from './harness';
+import { buildKotlinHost } from './kotlin/build';
+import { withLab } from './lab/lab';
+import { prepareLab } from './prepare';
+
+const CASES = [
+  ...NETWORK_CASES,
+  ...CONTRACT_CASES,
+  ...PBX_CASES,
+  ...TRUNK_CASES,
+  ...SECURITY_CASES,
+];
+
+const ENGINES: Record<string, { build: () => Promise<string[]>; cases: LabCase[] }> = {
+  kotlin: { build: buildKotlinHost, cases: [...SHADE_CASES, ...CASES] },
+};
+
+async function main(name = 'kotlin', filter = ''): Promise<void> {
+  const engine = ENGINES[name];
+  if (!engine) throw new Error(`Name an engine: ${Object.keys(ENGINES).join(' or ')}`);
+  const chosen = engine.cases.filter(({ title }) => new RegExp(filter).test(title));
+  if (chosen.length === 0) throw new Error(`No title matches "${filter}"`);
+  const host = await prepareLab(engine.build);
+
+  // Each case has a lab of its own, and spends most of its time waiting.
+  await describe(`the ${name} engine`, { concurrency: availableParallelism() + 1 }, () => {
+    for (const each of chosen) {
+      void it(each.title, { timeout: 120_000 }, () =>
+        withLab((lab) => each.run(labHarness(lab, host))),
+      );
+    }
+  });
+}
+
+void main(...process.argv.slice(2));
