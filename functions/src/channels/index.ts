@@ -3,7 +3,7 @@ import type { Server } from '../core/server';
 import type { ChannelParts } from './parts';
 
 export const channelHandlers = {};
-export const deliveryHandlers = {};
+export const deliveryHandlers = { 'delivery.retry': async (): Promise<void> => {} };
 export const releaseChannelParts = (): ChannelParts => ({});
 export const createChannelEndpoints = (
   _server: Server,
