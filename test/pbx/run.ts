@@ -11,6 +11,8 @@ import { labHarness, type LabCase } from './harness';
 import { buildKotlinHost } from './kotlin/build';
 import { withLab } from './lab/lab';
 import { prepareLab } from './prepare';
+import { buildSwiftHost } from './swift/build';
+import { CALL_KIT_CASES } from './swift/call-kit-cases';
 
 const CASES = [
   ...NETWORK_CASES,
@@ -22,6 +24,7 @@ const CASES = [
 
 const ENGINES: Record<string, { build: () => Promise<string[]>; cases: LabCase[] }> = {
   kotlin: { build: buildKotlinHost, cases: [...SHADE_CASES, ...CASES] },
+  swift: { build: buildSwiftHost, cases: [...CALL_KIT_CASES, ...CASES] },
 };
 
 async function main(name = 'kotlin', filter = ''): Promise<void> {
