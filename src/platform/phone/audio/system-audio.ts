@@ -32,11 +32,11 @@ export function createSystemAudio(telephony: NativeAudio): AudioDevices {
       const close = listen(telephony, 'onAudioReport', (report) => {
         const { currentId } = report;
         const moved = movedByUser(last, report);
+        // The system never confirms a request for the device that was playing already.
+        if (last?.currentId) awaited.delete(last.currentId);
         last = report;
         if (currentId !== null && !awaited.delete(currentId) && moved) {
           listener({ type: 'chosen', deviceId: currentId });
-          // The app may answer by selecting the same device, which the system will not confirm.
-          awaited.delete(currentId);
         }
         listener({ type: 'devices', ...report });
       });
