@@ -1,3 +1,10 @@
+import { z } from 'zod';
+
+/** A SIP Call-ID or a caller's number is the far end's text, of any length that it likes. */
+export const MAX_CALL_TEXT = 256;
+export const callIdSchema = z.string().min(1).max(MAX_CALL_TEXT);
+export const remoteNumberSchema = z.string().max(MAX_CALL_TEXT);
+
 export const CALL_DIRECTIONS = ['in', 'out'] as const;
 export type CallDirection = (typeof CALL_DIRECTIONS)[number];
 
