@@ -1,9 +1,10 @@
-import type { Attachment, Message } from './message';
+import type { Attachment, Message, SystemEvent } from './message';
 
 export const CHANNELS = ['web', 'max', 'email'] as const;
 export type Channel = (typeof CHANNELS)[number];
 
-export type ConversationStatus = 'unattended' | 'private' | 'closed';
+export const STATUSES = ['unattended', 'private', 'closed'] as const;
+export type ConversationStatus = (typeof STATUSES)[number];
 
 /** Stands in `viewers` for every employee of the company. */
 export const EVERYONE = '*';
@@ -21,12 +22,18 @@ export interface ClientConversation {
   assigneeId: string | null;
   /** `[EVERYONE]`, or the assignee and their supervisor while it is private. */
   viewers: string[];
+  /** The latest message of the customer or an employee. */
   preview: {
+    messageId: string;
     text: string;
     attachmentType: Attachment['type'] | null;
     authorType: Message['authorType'];
   };
+  previewAt: number;
+  /** Orders the list. A hand-over counts too, so that its receiver finds it on top. */
   lastMessageAt: number;
+  /** The message with which it got its present status and assignee. */
+  turn: { messageId: string; type: SystemEvent['type'] | 'queued' };
   /** When the customer's oldest unanswered message arrived. */
   unansweredAt: number | null;
   unread: number;
@@ -34,11 +41,13 @@ export interface ClientConversation {
   maxReplyBytes: number | null;
 }
 
-/** `transferEvents/{id}`. Null stands for the queue. */
+/** `transferEvents/{id}`, named like its system message. Null stands for the queue. */
 export interface TransferEvent {
   id: string;
   companyId: string;
   conversationId: string;
+  customerId: string;
+  type: SystemEvent['type'];
   fromUserId: string | null;
   toUserId: string | null;
   note: string;

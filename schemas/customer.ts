@@ -1,13 +1,57 @@
+import { z } from 'zod';
+import type { ClientConversation } from './conversation';
+
+export const MAX_NAME_LENGTH = 120;
+/** Of phones, and of e-mail addresses, on one card. */
+export const MAX_CONTACTS = 20;
+export const MAX_CONVERSATIONS = 40;
+
+/** What every employee may know of a conversation, even of one that is private to a colleague. */
+export type ConversationOutline = Pick<ClientConversation, 'channel' | 'address' | 'assigneeId'>;
+
 /** `customers/{id}`. Written by the server alone; the company's employees can read it. */
 export interface Customer {
   id: string;
   companyId: string;
+  /** Empty for a visitor who gave none. */
   name: string;
   phones: string[];
   emails: string[];
+  /** What a website visitor typed. Anyone can type any address, so it identifies nobody. */
+  claimedEmails: string[];
+  /** The first of each. After a merge, `conversations` holds them all. */
   webVisitorId: string | null;
   maxUserId: string | null;
+  /** By conversation id. */
+  conversations: Record<string, ConversationOutline>;
   /** `matchKey` of each phone, by which calls are linked. */
   phoneKeys: string[];
   searchTokens: string[];
 }
+
+/** Tells nameless visitors apart. */
+export function visitorCode(customerId: string): string {
+  return customerId.slice(0, 4).toUpperCase();
+}
+
+/** Pasted text brings invisible direction marks and full-width digits with it. */
+const pasted = z
+  .string()
+  .max(300)
+  .overwrite((text) => text.normalize('NFKC').replace(/\p{Cf}/gu, ''))
+  .trim();
+
+export const nameSchema = z.string().trim().max(MAX_NAME_LENGTH);
+export const phoneSchema = pasted.regex(/^\(?\+?(?:[\s\p{Pd}−()./]*\d){3,20}\)?$/u);
+export const emailSchema = pasted
+  .toLowerCase()
+  .max(254)
+  .regex(/^[^\s@<>(),;:"]+@[^\s@<>(),;:".]+(?:\.[^\s@<>(),;:".]+)+$/);
+
+/** What an employee can edit. */
+export const cardSchema = z.strictObject({
+  name: nameSchema,
+  phones: z.array(phoneSchema).max(MAX_CONTACTS),
+  emails: z.array(emailSchema).max(MAX_CONTACTS),
+});
+export type CustomerCard = z.output<typeof cardSchema>;

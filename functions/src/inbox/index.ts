@@ -1,12 +1,45 @@
+import type { inboxActions } from '@schemas/actions/inbox';
+import type { Message } from '@schemas/message';
 import type { User } from '@schemas/user';
+import type { Handlers } from '../core/serve-actions';
 import type { Server } from '../core/server';
+import { announce } from './announce';
+import { claim, close, markRead, take, transfer } from './conversations';
+import { mergeCustomers, saveCustomer } from './customers';
+import { handOver } from './hand-over';
+import { linkPendingCalls } from './link-calls';
+import { noteReply } from './note-reply';
 
-export const inboxHandlers = {};
-/**
- * Brings a person's private conversations in line with their account: back to the queue if it
- * is inactive or gone, otherwise visible to their present supervisor. Repeatable.
- */
-export async function settleConversationsOf(
-  _server: Server,
-  _user: Pick<User, 'id' | 'companyId'>,
-): Promise<void> {}
+export { settleConversationsOf } from './settle';
+export { conversationIdOf, readThread, receiveInThread } from './thread';
+
+export const inboxHandlers: Handlers<typeof inboxActions, User> = {
+  'inbox.take': ({ db }, user, { conversationId }) =>
+    handOver(db, user, conversationId, take(user)),
+  'inbox.reopen': ({ db }, user, { conversationId }) =>
+    handOver(db, user, conversationId, claim(user)),
+  'inbox.transfer': ({ db }, user, { conversationId, toUserId, note }) =>
+    handOver(db, user, conversationId, transfer(user, toUserId, note)),
+  'inbox.close': ({ db }, user, { conversationId, seenAt }) =>
+    handOver(db, user, conversationId, close(user, seenAt)),
+  'inbox.markRead': ({ db }, user, { conversationId, seenAt }) =>
+    markRead(db, user, conversationId, seenAt),
+
+  'inbox.createCustomer': ({ db }, { companyId }, card) => saveCustomer(db, companyId, card, null),
+  async 'inbox.editCustomer'({ db }, { companyId }, { customerId, before, ...card }) {
+    await saveCustomer(db, companyId, card, { customerId, before });
+  },
+  'inbox.mergeCustomers': ({ db }, { companyId }, { customerId, duplicateId }) =>
+    mergeCustomers(db, companyId, customerId, duplicateId),
+};
+
+/** What the inbox does after any message of a client conversation is stored. Repeatable. */
+export function followConversation(server: Server, message: Message): Promise<void> {
+  return message.authorType === 'employee'
+    ? noteReply(server.db, message)
+    : announce(server, message);
+}
+
+export function sweepInbox({ db }: Server): Promise<void> {
+  return linkPendingCalls(db);
+}
