@@ -1,4 +1,13 @@
+// firestore.rules holds messages to the same four limits.
 export const MAX_ATTACHMENT_BYTES = 50 * 1024 * 1024;
+export const MAX_ATTACHMENTS = 5;
+export const MAX_TEXT_LENGTH = 10_000;
+export const MAX_QUOTE_LENGTH = 1000;
+
+export const REACTION_EMOJI = ['👍', '❤️', '😂', '😮', '😢', '🙏'] as const;
+export type ReactionEmoji = (typeof REACTION_EMOJI)[number];
+
+const PREVIEW_LENGTH = 200;
 
 export interface Attachment {
   id: string;
@@ -9,8 +18,16 @@ export interface Attachment {
   url: string;
 }
 
+/** Leave to upload one file: `PUT` its bytes to `uploadUrl` with `headers`. */
+export interface UploadGrant {
+  uploadUrl: string;
+  headers: Record<string, string>;
+  /** Becomes the attachment's `url`. It names the file and does not open it. */
+  url: string;
+}
+
 export interface Reaction {
-  emoji: string;
+  emoji: ReactionEmoji;
   userIds: string[];
 }
 
@@ -56,4 +73,33 @@ export interface Message {
   automatic?: boolean;
   event?: SystemEvent;
   delivery?: Delivery;
+  /** Everyone in `reactions`, so that erasure can find them. */
+  reactorIds?: string[];
+  /** When the server last changed what a website visitor sees of it. */
+  changedAt?: number;
+}
+
+/** What a list row or a notification shows of a message. */
+export interface Preview {
+  text: string;
+  attachmentType: Attachment['type'] | null;
+}
+
+export function previewOf({ text, attachments }: Pick<Message, 'text' | 'attachments'>): Preview {
+  // Cut between characters: half an emoji cannot be stored.
+  const start = [...text.trim().slice(0, PREVIEW_LENGTH * 2)].slice(0, PREVIEW_LENGTH).join('');
+  return { text: start.replace(/\s+/g, ' '), attachmentType: attachments[0]?.type ?? null };
+}
+
+/** The reactions with one person's emoji switched on or off. Doing it twice changes nothing. */
+export function withReaction(
+  reactions: Reaction[],
+  { emoji, userId, on }: { emoji: ReactionEmoji; userId: string; on: boolean },
+): Reaction[] {
+  const userIds = new Map(reactions.map((entry) => [entry.emoji, entry.userIds]));
+  const others = (userIds.get(emoji) ?? []).filter((id) => id !== userId);
+  userIds.set(emoji, on ? [...others, userId] : others);
+  return [...userIds]
+    .map(([emoji, userIds]) => ({ emoji, userIds }))
+    .filter((entry) => entry.userIds.length > 0);
 }
