@@ -24,3 +24,11 @@ export interface Admin {
   suspended: boolean;
   validSince: number;
 }
+
+export type AdminView = Pick<Admin, 'id' | 'login' | 'displayName'>;
+
+/** What the dashboard knows of the company and of who is signed in. */
+export interface CompanyView extends Pick<Company, 'id' | 'name' | 'pbx'> {
+  hasPbxSecret: boolean;
+  me: AdminView;
+}

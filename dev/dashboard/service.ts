@@ -1,1 +1,6 @@
-export async function startDashboardPage(): Promise<void> {}
+import type { StackContext } from '../stack/context';
+import { servePage } from '../stack/pages';
+
+export function startDashboardPage(context: StackContext): Promise<void> {
+  return servePage(context, 'dashboard');
+}

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { SendableForm } from '../lib/forms';
+import { useLeaveQuestion } from '../lib/leaving';
+import { useReasonText } from '../lib/reason-text';
+import { Banner } from './banner';
+import { Button, type ButtonProps } from './button';
+
+interface FormProps<Values extends FieldValues> {
+  form: SendableForm<Values>;
+  /** The buttons, with the main one last. A failure that names no field shows above them. */
+  actions: ReactNode;
+  /** What was typed may be left without a question. */
+  disposable?: boolean;
+  children: ReactNode;
+}
+
+export function Form<Values extends FieldValues>({
+  form,
+  actions,
+  disposable,
+  children,
+}: FormProps<Values>): ReactElement {
+  const { t } = useTranslation('dashboard');
+  const reasonText = useReasonText();
+  const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
+  useLeaveQuestion(isDirty && !disposable ? t('discard') : null);
+
+  return (
+    <FormProvider {...form}>
+      <form
+        noValidate
+        className="stack"
+        onSubmit={(event) => {
+          event.preventDefault();
+          if (!isSubmitting) void form.submit();
+        }}
+      >
+        {children}
+        {errors.root?.message && <Banner accent="danger" text={reasonText(errors.root.message)} />}
+        <div className="actions">{actions}</div>
+      </form>
+    </FormProvider>
+  );
+}
+
+export function SubmitButton(props: ButtonProps): ReactElement {
+  return <Button type="submit" busy={useFormState().isSubmitting} {...props} />;
+}

@@ -1,0 +1,15 @@
+export { useAction, useAnswer } from '../lib/actions';
+export { useDashboard } from '../lib/context';
+export { useActionForm, useSchemaForm } from '../lib/forms';
+export { useReasonText } from '../lib/reason-text';
+export { Badge } from './badge';
+export { Banner } from './banner';
+export { Button, IconButton } from './button';
+export { Card } from './card';
+export { CopyField } from './copy-field';
+export { Dialog, FormDialog } from './dialog';
+export { PasswordField, SelectField, TextAreaField, TextField } from './fields';
+export { Form, SubmitButton } from './form';
+export { Page } from './page';
+export { EmptyState, Loaded } from './states';
+export { showToast } from './toast';
