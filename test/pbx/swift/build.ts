@@ -7,17 +7,16 @@ import { runTool } from '../run-tool';
 const HERE = path.join(ROOT, 'test/pbx/swift');
 const WITH_SWIFT = path.join(HERE, 'with-swift.sh');
 const BUILD_WRAPPER = path.join(HERE, 'build-wrapper.sh');
-const SOURCE_FOLDERS = [
-  path.join(ROOT, 'modules/telephony/ios/Engine'),
-  path.join(ROOT, 'modules/telephony/ios/Controls'),
-  HERE,
-];
+const IOS = path.join(ROOT, 'modules/telephony/ios');
+const SOURCE_FOLDERS = [`${IOS}/Engine`, `${IOS}/Controls`, HERE];
 
 /** Compiles the engine that ships into a program for Linux, and returns its command line. */
 export async function buildSwiftHost(): Promise<string[]> {
   const wrapper = await cached('linphonesw', [BUILD_WRAPPER], (folder) =>
     runTool(WITH_SWIFT, [BUILD_WRAPPER, folder]),
   );
+  // The glue needs Apple's frameworks, so its syntax is all that can be checked.
+  await runTool(WITH_SWIFT, ['swiftc', '-frontend', '-parse', ...filesIn(IOS, '.swift'), ...filesIn(`${IOS}/System`, '.swift')]);
   const sources = SOURCE_FOLDERS.flatMap((folder) => filesIn(folder, '.swift'));
   const built = await cached('swift', [BUILD_WRAPPER, ...sources], (folder) =>
     runTool(WITH_SWIFT, [

@@ -64,7 +64,7 @@ export const CALL_KIT_CASES: LabCase[] = [
       'CallKit follows a call that the app places, and audio returns after a hold that lost it',
     async run(harness) {
       const callKit = await attachCallKit(harness);
-      const { id } = await conversation(harness);
+      const { phone, farEnd, id } = await conversation(harness);
       await callKit.hears('start 1', 'connected 1', 'offer hold 1');
       await callKit.does('activate');
       await harness.engine.setMuted(id, true);
@@ -76,6 +76,13 @@ export const CALL_KIT_CASES: LabCase[] = [
       await callKit.hears('resume 1', 'audio on');
       await harness.engine.hangUp(id);
       await callKit.hears('end 1');
+
+      await reaches(farEnd, 'idle');
+      await phone.dial(farEnd.number);
+      await reaches(farEnd, 'ringing');
+      await callKit.does('press hold 2');
+      await reaches(farEnd, 'idle');
+      await callKit.hears('start 2', 'end 2');
     },
   },
   {
