@@ -1,0 +1,42 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { showToast } from '@/components/ui/toast';
+import type { AudioRoute } from '@/platform/audio-devices';
+import { currentDevice } from '@/services/audio/route-state';
+import { useWorkspace } from './use-services';
+
+interface CallRoute {
+  /** Where the system says that the call plays. */
+  route: AudioRoute;
+  /** That device as the user knows it: a headset's own name, or its kind. */
+  name: string;
+  speakerOn: boolean;
+  toggleSpeaker: () => void;
+}
+
+export function useAudioRoute(): CallRoute {
+  const { t } = useTranslation('audio');
+  const { store, toggleSpeaker } = useWorkspace().audio;
+  const device = useStore(store, currentDevice);
+  const route = device?.route ?? 'earpiece';
+  const name = device?.name ?? t(`routes.${route}`);
+  return { route, name, speakerOn: route === 'speaker', toggleSpeaker };
+}
+
+/** Says so, on whatever screen is open, when a headset's link does not come up. */
+export function useLinkFailureToast(): void {
+  const { t } = useTranslation('audio');
+  const { store } = useWorkspace().audio;
+  useEffect(
+    () =>
+      store.subscribe(({ devices, failedIds }, before) => {
+        const failed = devices.find(
+          ({ id }) => failedIds.includes(id) && !before.failedIds.includes(id),
+        );
+        if (!failed) return;
+        showToast(t('linkFailed', { name: failed.name ?? t('routes.bluetooth') }), 'warning');
+      }),
+    [store, t],
+  );
+}
