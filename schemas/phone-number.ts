@@ -57,7 +57,9 @@ export function parseNumber(typed: string): DialString | { problem: NumberProble
 
 /** The digits of a number, without its extension. */
 export function digitsOf(number: string): string {
-  const parsed = /^[\d +-]*$/.test(number) ? { number } : parseNumber(number);
+  // Nearly every number in an address book is this plain, and there may be thousands.
+  const isPlain = /^[\d ()+-]*$/.test(number) && !TRUNK_ZERO.test(number);
+  const parsed = isPlain ? { number } : parseNumber(number);
   return ('number' in parsed ? parsed.number : number).replace(/\D/g, '');
 }
 

@@ -1,4 +1,2 @@
-import type { Server } from '../core/server';
-
-export const callHandlers = {};
-export const createPbxWebhook = (_server: Server): unknown => undefined;
+export { callHandlers } from './handlers';
+export { createPbxWebhook } from './pbx-webhook';

@@ -1,0 +1,31 @@
+import { MAX_CALL_SECONDS, MAX_CALL_TEXT, type CallReport } from '@schemas/call-record';
+import type { EndedCall, EndReason } from '@/platform/sip-engine';
+
+type Outcome = Pick<CallReport, 'result'> & Partial<Pick<CallReport, 'detail'>>;
+
+const UNANSWERED_OUT: Partial<Record<EndReason, Outcome>> = {
+  'hung-up': { result: 'missed', detail: 'cancelled' },
+  'no-answer': { result: 'missed' },
+  busy: { result: 'declined', detail: 'busy' },
+  'remote-declined': { result: 'declined' },
+};
+
+function outcomeOf({ direction, connectedAt, reason }: EndedCall): Outcome {
+  if (connectedAt !== null) return { result: 'answered' };
+  if (direction === 'out') return UNANSWERED_OUT[reason] ?? { result: 'failed' };
+  return { result: reason === 'declined' || reason === 'answered-elsewhere' ? reason : 'missed' };
+}
+
+/** Always within the server's limits: one refused call would hold up all those behind it. */
+export function toReport(call: EndedCall): CallReport {
+  const seconds = Math.round((call.endedAt - (call.connectedAt ?? call.endedAt)) / 1000);
+  return {
+    callId: call.id.slice(0, MAX_CALL_TEXT) || String(call.startedAt),
+    direction: call.direction,
+    detail: null,
+    ...outcomeOf(call),
+    remoteNumber: call.remoteNumber.slice(0, MAX_CALL_TEXT),
+    startedAt: Math.round(call.startedAt),
+    durationSec: Math.min(Math.max(seconds, 0), MAX_CALL_SECONDS),
+  };
+}
