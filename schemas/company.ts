@@ -2,6 +2,7 @@ import type { PbxSettings } from './sip-account';
 
 /** Each phone holds its company's whole directory, so a company's size is bounded. */
 export const MAX_EMPLOYEES = 3000;
+export const MAX_ADMINS = 50;
 
 /** `companies/{id}`. The id is the part of a login after the `@`. Server only. */
 export interface Company {

@@ -29,3 +29,12 @@ export function audit(
   const entry = { v, companyId, actorId, event, subjectId, fields, at } as const;
   (write as WriteBatch).set(auditLog(db).doc(id), entry);
 }
+
+/** The names of the fields whose value is new. A missing field counts as null. */
+export function changedFields<Fields extends object>(
+  before: Partial<NoInfer<Fields>>,
+  after: Fields,
+): string[] {
+  const fields = Object.keys(after) as (keyof Fields & string)[];
+  return fields.filter((field) => after[field] !== (before[field] ?? null));
+}

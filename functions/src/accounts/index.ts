@@ -1,21 +1,46 @@
 import type { accountActions } from '@schemas/actions/accounts';
 import type { Admin } from '@schemas/company';
-import { collection, one } from '../core/documents';
 import type { Handlers } from '../core/serve-actions';
 import type { Server } from '../core/server';
+import { settleAll } from '../core/settle-all';
+import { createAdmin, removeAdmin } from './admins';
+import { createEmployee, importEmployees } from './create-employees';
+import { sweepReservations } from './enrol';
+import { sweepFollowUps } from './follow-ups';
+import { deactivateEmployee, declineDeletion, eraseEmployee, reactivateEmployee } from './leaving';
+import { replacePassword } from './passwords';
+import { issuePbxSecret, savePbx } from './pbx';
+import { updateEmployee } from './update-employee';
+import { listAdmins, listAudit, listEmployees, viewCompany } from './views';
 
 export const accountHandlers: Handlers<typeof accountActions, Admin> = {
-  async 'company.get'({ db }, { id, login, displayName, companyId }) {
-    const { name, pbx, pbxSecretHash } = one(
-      await collection(db, 'companies').doc(companyId).get(),
-    )!;
-    return {
-      id: companyId,
-      name,
-      pbx,
-      hasPbxSecret: !!pbxSecretHash,
-      me: { id, login, displayName },
-    };
+  'company.get': viewCompany,
+
+  'employee.list': listEmployees,
+  'employee.create': createEmployee,
+  'employee.import': importEmployees,
+  'employee.update': updateEmployee,
+  'employee.resetPassword': (server, admin, { userId }) =>
+    replacePassword(server, admin, 'users', userId),
+  'employee.deactivate': deactivateEmployee,
+  'employee.reactivate': reactivateEmployee,
+  'employee.erase': eraseEmployee,
+  'employee.declineDeletion': declineDeletion,
+
+  'admin.list': listAdmins,
+  'admin.create': createAdmin,
+  'admin.resetPassword': (server, admin, { adminId }) =>
+    replacePassword(server, admin, 'admins', adminId),
+  'admin.remove': removeAdmin,
+  async 'admin.changePassword'(server, admin, { password }) {
+    await replacePassword(server, admin, 'admins', admin.id, password);
   },
+
+  'pbx.save': savePbx,
+  'pbx.issueSecret': issuePbxSecret,
+  'audit.list': listAudit,
 };
-export async function sweepAccounts(_server: Server): Promise<void> {}
+
+export function sweepAccounts(server: Server): Promise<void> {
+  return settleAll([sweepFollowUps(server), sweepReservations(server)]);
+}

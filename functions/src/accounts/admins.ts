@@ -1,0 +1,71 @@
+import { MAX_ADMINS, type Admin } from '@schemas/company';
+import { FORMAT_VERSION as v } from '@schemas/document';
+import type { Credentials } from '@schemas/login';
+import { collection } from '../core/documents';
+import { refuse } from '../core/refuse';
+import type { Server } from '../core/server';
+import {
+  requireInCompany,
+  requireLogin,
+  requireOpenCompany,
+  type Directory,
+  type Scope,
+} from './accounts';
+import { audit, type Actor } from './audit';
+import { enrol, LOGIN_IN_USE, requireEnrolled } from './enrol';
+import { changeAccounts } from './follow-ups';
+import { takenAmong } from './taken-values';
+
+export type NewAdmin = Pick<Admin, 'login' | 'displayName'>;
+
+async function countAdmins({ db, tx, companyId }: Scope): Promise<number> {
+  return (await tx.get(collection(db, 'admins').where('companyId', '==', companyId))).size;
+}
+
+/** `prepare` is the last reader in the transaction that stores the administrator. */
+export async function enrolAdmin(
+  directory: Directory,
+  actor: Actor,
+  { displayName, login: typed }: NewAdmin,
+  prepare: (scope: Scope) => Promise<void>,
+): Promise<Credentials> {
+  const login = requireLogin(actor.companyId, typed);
+  const outcomes = await enrol(directory, actor.companyId, [login], async (scope, [signIn]) => {
+    const { db, tx, companyId } = scope;
+    const taken = await takenAmong(scope, [{ login }]);
+    await prepare(scope);
+    if (!signIn || taken.clash({ login })) throw refuse(LOGIN_IN_USE.reason, LOGIN_IN_USE.field);
+
+    const admin = { companyId, login, displayName, active: true, suspended: false, validSince: 0 };
+    tx.create(collection(db, 'admins').doc(signIn.id), { v, ...admin });
+    audit(db, tx, actor, 'admin.created', { subjectId: signIn.id });
+    return [signIn];
+  });
+  return requireEnrolled(outcomes);
+}
+
+export function createAdmin(
+  directory: Directory,
+  admin: Admin,
+  details: NewAdmin,
+): Promise<Credentials> {
+  return enrolAdmin(directory, admin, details, async (scope) => {
+    await requireOpenCompany(scope);
+    if ((await countAdmins(scope)) >= MAX_ADMINS) throw refuse('admins-full');
+  });
+}
+
+export async function removeAdmin(
+  server: Server,
+  admin: Admin,
+  { adminId }: { adminId: string },
+): Promise<void> {
+  await changeAccounts(server, admin, async (scope) => {
+    const { db, tx } = scope;
+    await requireInCompany(scope, 'admins', adminId);
+    if ((await countAdmins(scope)) === 1) throw refuse('last-admin');
+    tx.delete(collection(db, 'admins').doc(adminId));
+    audit(db, tx, admin, 'admin.removed', { subjectId: adminId });
+    return [adminId];
+  });
+}
