@@ -3,37 +3,43 @@ import { registerRootComponent } from 'expo';
 import { browserLocalPersistence } from 'firebase/auth';
 import { createApp } from '@/create-app';
 import type { Platform } from '@/platform';
-import { phoneForeground } from '@/platform/phone/foreground';
 import { phoneLanguage } from '@/platform/phone/language';
 import { browserChatParts } from '../chat/browser-parts';
 import { connectEmulators } from '../emulator-backend';
+import { localPushGateway } from '../push/push-gateway';
 import { portsFrom } from '../stack/addresses';
+import { createAppProcess } from './app-process';
 import { BrowserDatePicker } from './date-picker';
+import { browserForeground } from './foreground';
 import { handsetName, handsetSettings } from './handset';
-import { browserNetwork } from './network';
+import { browserNetwork, wireUpAirplaneMode } from './network';
 import { browserPermissions } from './permissions';
 import { browserSecrets, browserStorage } from './storage';
+import { audioSystem, callSystem, sipEngine } from './telephony';
+
+wireUpAirplaneMode();
 
 const ports = portsFrom(Number(location.port), 'app');
 const backend = connectEmulators(ports, browserLocalPersistence, handsetName);
-const idle = new Proxy({}, { get: () => () => Promise.resolve({ journal: [] }) });
+const app = createAppProcess(() => createApp(platform));
 
-const { App } = createApp({
+const platform: Platform = {
   ...browserChatParts(ports, backend),
   backend,
   systemLanguage: phoneLanguage(),
   storage: browserStorage,
   secrets: browserSecrets,
   network: browserNetwork,
-  foreground: phoneForeground,
+  foreground: browserForeground,
   permissions: browserPermissions,
   addressBook: { readAll: () => Promise.resolve(handsetSettings.getState().contacts) },
-  sipEngine: idle as Platform['sipEngine'],
-  systemCalls: idle as Platform['systemCalls'],
-  audioDevices: idle as Platform['audioDevices'],
-  push: null,
+  sipEngine,
+  systemCalls: callSystem.systemCalls,
+  audioDevices: audioSystem.audioDevices,
+  push: localPushGateway(ports, browserStorage, () => app.wake()),
   shareText: (text) => navigator.clipboard.writeText(text),
   DatePicker: BrowserDatePicker,
-});
+};
 
-registerRootComponent(App);
+app.boot();
+registerRootComponent(app.Screen);

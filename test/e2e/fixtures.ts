@@ -4,6 +4,7 @@ import type { SeededCompany } from '../../dev/seed/company';
 import { urlOf } from '../../dev/stack/addresses';
 import { newCompany } from '../support/company';
 import { testPorts } from '../support/stack';
+import { outsidePhone, type OutsidePhone } from './phone-lab';
 
 export { expect };
 
@@ -34,6 +35,8 @@ export const test = base.extend<{
   newPage: (options?: BrowserContextOptions) => Promise<Page>;
   /** The app on a handset with every permission granted, signed in if an employee is given. */
   openPhone: (employee?: Credentials, options?: PhoneOptions) => Promise<Page>;
+  /** A phone outside the company. It calls from any number and gets every call to one. */
+  openOutside: (tone?: number) => Promise<OutsidePhone>;
 }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from here
   company: async ({}, use) => use(await newCompany()),
@@ -51,10 +54,14 @@ export const test = base.extend<{
     expect(errors).toEqual([]);
   },
 
+  async openOutside({ newPage, company }, use) {
+    await use(async (tone) => outsidePhone(await newPage(), company.domain, tone));
+  },
+
   async openPhone({ newPage }, use) {
-    await use(async (employee, { permissions, contacts = [], browser } = {}) => {
+    await use(async (employee, { permissions, browser, ...handset } = {}) => {
       const page = await newPage(browser);
-      const state = { permissions: { ...ALL_GRANTED, ...permissions }, contacts };
+      const state = { permissions: { ...ALL_GRANTED, ...permissions }, contacts: [], ...handset };
       await page.addInitScript(
         (handset) => void (localStorage['handset:main'] ??= handset),
         JSON.stringify({ state, version: 0 }),
