@@ -1,4 +1,4 @@
-import { clearTimeout, setTimeout } from 'node:timers';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Peer } from './peer';
 import { followUp, methodOf, responseTo, statusOf, type SipMessage } from './sip-message';
 import type { CallNotice } from './types';
@@ -23,7 +23,7 @@ export class Call {
   private readonly offered = new Set<Peer>();
   private readonly ringing = new Set<Peer>();
   private callee: Peer | null = null;
-  private deadline: NodeJS.Timeout | undefined;
+  private deadline: Promise<void> | null = null;
 
   constructor(private readonly plan: CallPlan) {
     this.giveUpAfter(PARK_MS, '480 Temporarily Unavailable');
@@ -84,7 +84,7 @@ export class Call {
   }
 
   private settle(response: SipMessage): void {
-    clearTimeout(this.deadline);
+    this.deadline = null;
     const cancel = followUp(this.plan.offer, 'CANCEL', this.callee ? ANSWERED_ELSEWHERE : {});
     for (const peer of this.ringing) peer.send(cancel);
     this.ringing.clear();
@@ -93,7 +93,9 @@ export class Call {
   }
 
   private giveUpAfter(ms: number, status: string): void {
-    clearTimeout(this.deadline);
-    this.deadline = setTimeout(() => this.refuse(status), ms).unref();
+    const deadline = sleep(ms, null, { ref: false }).then(() => {
+      if (this.deadline === deadline) this.refuse(status);
+    });
+    this.deadline = deadline;
   }
 }
