@@ -46,7 +46,8 @@ export interface CallRecord {
 }
 
 /** What a row of the log says, whether it comes from the server or has yet to reach it. */
-export type LoggedCall = Pick<CallRecord, keyof CallReport>;
+export type LoggedCall = Pick<CallRecord, keyof CallReport> &
+  Partial<Pick<CallRecord, 'customerId'>>;
 
 /** A call that somebody else answered leaves no row. */
 export function leavesRow(report: CallReport): report is CallReport & LoggedCall {

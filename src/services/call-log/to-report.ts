@@ -1,16 +1,16 @@
 import { MAX_CALL_SECONDS, MAX_CALL_TEXT, type CallReport } from '@schemas/call-record';
 import type { EndedCall, EndReason } from '@/platform/sip-engine';
 
-type Outcome = Pick<CallReport, 'result'> & Partial<Pick<CallReport, 'detail'>>;
+type Result = Pick<CallReport, 'result'> & Partial<Pick<CallReport, 'detail'>>;
 
-const UNANSWERED_OUT: Partial<Record<EndReason, Outcome>> = {
+const UNANSWERED_OUT: Partial<Record<EndReason, Result>> = {
   'hung-up': { result: 'missed', detail: 'cancelled' },
   'no-answer': { result: 'missed' },
   busy: { result: 'declined', detail: 'busy' },
   'remote-declined': { result: 'declined' },
 };
 
-function outcomeOf({ direction, connectedAt, reason }: EndedCall): Outcome {
+function resultOf({ direction, connectedAt, reason }: EndedCall): Result {
   if (connectedAt !== null) return { result: 'answered' };
   if (direction === 'out') return UNANSWERED_OUT[reason] ?? { result: 'failed' };
   return { result: reason === 'declined' || reason === 'answered-elsewhere' ? reason : 'missed' };
@@ -23,7 +23,7 @@ export function toReport(call: EndedCall): CallReport {
     callId: call.id.slice(0, MAX_CALL_TEXT) || String(call.startedAt),
     direction: call.direction,
     detail: null,
-    ...outcomeOf(call),
+    ...resultOf(call),
     remoteNumber: call.remoteNumber.slice(0, MAX_CALL_TEXT),
     startedAt: Math.round(call.startedAt),
     durationSec: Math.min(Math.max(seconds, 0), MAX_CALL_SECONDS),

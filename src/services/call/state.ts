@@ -69,3 +69,8 @@ export function isRinging(call: EngineCall): boolean {
 export function liveCalls({ active, ringing }: CallState): Call[] {
   return active ? [active, ...ringing] : ringing;
 }
+
+/** Whether the call screen has nothing to show. */
+export function isIdle(state: CallState): boolean {
+  return liveCalls(state).length === 0 && !state.ended;
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { digitsOf } from '@schemas/phone-number';
+import { useCustomerByNumber } from '@/hooks/use-customer-by-number';
+import { useWorkspace } from '@/hooks/use-services';
+import { isColleague, nameOf } from '@/services/contacts/contacts';
+
+/** Anything shorter is an extension or a service code. */
+const OUTSIDE_DIGITS = 6;
+/** What a PBX puts in place of a number that it was not given. */
+const WITHHELD = /^(anonymous|unknown|restricted|unavailable|private|)$/i;
+
+export interface Caller {
+  name: string | null;
+  /** The name, or else the number as it came. */
+  title: string;
+  /** The number, where the title does not show it. */
+  detail: string | null;
+  /** Opens their customer card, or a new one. Null for a colleague or a withheld number. */
+  card: { customerId: string } | { number: string } | null;
+}
+
+/** Who a number belongs to: by the address book, then the directory, then the customers. */
+export function useCaller(number: string, mayBeCustomer = true): Caller {
+  const { t } = useTranslation(['calls', 'common']);
+  const contacts = useStore(useWorkspace().calling.contacts.store);
+  const colleague = isColleague(contacts, number);
+  const outside = !colleague && !/[*#]/.test(number) && digitsOf(number).length >= OUTSIDE_DIGITS;
+  const customer = useCustomerByNumber(outside && mayBeCustomer ? number : '');
+  const name = nameOf(contacts, number) ?? (customer?.name || null);
+  return {
+    name,
+    title: name ?? (WITHHELD.test(number) ? t('withheld') : number),
+    detail: name && (colleague ? t('common:extension', { extension: number }) : number),
+    card: outside ? (customer ? { customerId: customer.id } : { number }) : null,
+  };
+}
