@@ -18,6 +18,10 @@ export interface Attachment {
   url: string;
 }
 
+export function totalBytes(files: Pick<Attachment, 'sizeBytes'>[]): number {
+  return files.reduce((total, file) => total + file.sizeBytes, 0);
+}
+
 /** Leave to upload one file: `PUT` its bytes to `uploadUrl` with `headers`. */
 export interface UploadGrant {
   uploadUrl: string;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Message, Preview } from './message';
 
 export const MAX_GROUP_NAME = 60;
+export const MIN_OTHER_MEMBERS = 2;
 export const MAX_GROUP_MEMBERS = 500;
 
 /** A phone says that its user is typing at most this often. */

@@ -1,11 +1,15 @@
-import type { Backend } from '@/api-client/backend';
 import type { Platform } from '@/platform';
 import type { ChatParts } from '@/platform/chat-parts';
-import type { Ports } from '../stack/addresses';
+import { blobMediaStore, putWithProgress } from '../media/blob-media-store';
+import { browserUnsentFiles, pickBrowserFiles, saveInBrowser } from './files';
+import { browserNotifications } from './notifications';
 
-export function browserChatParts(
-  _ports: Ports,
-  _backend: Backend,
-): ChatParts & Pick<Platform, 'media'> {
-  return { media: null };
+export function browserChatParts(..._unused: unknown[]): ChatParts & Pick<Platform, 'media'> {
+  return {
+    media: blobMediaStore(putWithProgress),
+    pickFiles: pickBrowserFiles,
+    openFile: saveInBrowser,
+    unsentFiles: browserUnsentFiles,
+    notifications: browserNotifications,
+  };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, timeSchema } from '../document';
 import { MAX_ATTACHMENT_BYTES, REACTION_EMOJI, type UploadGrant } from '../message';
-import { groupNameSchema, MAX_GROUP_MEMBERS } from '../team-chat';
+import { groupNameSchema, MAX_GROUP_MEMBERS, MIN_OTHER_MEMBERS } from '../team-chat';
 import { takes } from './action';
 
 const chatId = idSchema;
@@ -25,7 +25,7 @@ export const newGroupSchema = z.strictObject({
   requestId: idSchema,
   name: groupNameSchema,
   /** The others. */
-  memberIds: memberIds.min(2),
+  memberIds: memberIds.min(MIN_OTHER_MEMBERS),
 });
 
 export const chatActions = {

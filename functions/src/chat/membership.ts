@@ -1,7 +1,7 @@
 import { GrpcStatus, Timestamp, type Firestore } from 'firebase-admin/firestore';
 import type { chatActions } from '@schemas/actions/chat';
 import { FORMAT_VERSION } from '@schemas/document';
-import { MAX_GROUP_MEMBERS, ownerOf, type TeamChat } from '@schemas/team-chat';
+import { MAX_GROUP_MEMBERS, MIN_OTHER_MEMBERS, ownerOf, type TeamChat } from '@schemas/team-chat';
 import type { User } from '@schemas/user';
 import { collection, one } from '../core/documents';
 import { refuse } from '../core/refuse';
@@ -74,7 +74,7 @@ export const membershipHandlers: Handlers<MembershipActions, User> = {
 
   async 'chat.createGroup'({ db }, user, { requestId, name, memberIds }) {
     const others = [...new Set(memberIds)].filter((id) => id !== user.id);
-    if (others.length < 2) throw refuse('invalid', 'memberIds');
+    if (others.length < MIN_OTHER_MEMBERS) throw refuse('invalid', 'memberIds');
     return createOnce(db, user, [user.id, requestId], { type: 'group', name, memberIds: others });
   },
 

@@ -1,15 +1,75 @@
+import type { TeamChat } from '@schemas/team-chat';
+import { newId } from '@/api-client/documents';
 import type { Platform } from '@/platform';
+import { within } from '@/utils/within';
 import type { Directory } from '../directory/directory';
+import type { LiveList } from '../live/live-list';
+import { startNotices, type Notices } from '../notifications/notices';
+import { raiseTeamNotices } from '../notifications/team-notices';
+import { createCourier } from '../outbox/courier';
+import { startOutbox, type Outbox } from '../outbox/outbox';
 import type { Account } from '../session/account';
+import { startDrafts, type Drafts } from './drafts';
+import { startReadMarkers, type ReadMarkers } from './read-markers';
+import { openTeamChats } from './team-chats';
+import { followTypists, type Typists } from './typing';
 
+const LIST_TIMEOUT_MS = 10_000;
+
+/** Team chats, and the outbox, drafts and notifications that customer conversations share. */
 export interface Chat {
+  chats: LiveList<TeamChat>;
+  typists: Typists;
+  markers: ReadMarkers;
+  outbox: Outbox;
+  drafts: Drafts;
+  notices: Notices;
   unsentCount(): number;
   sync(): Promise<void>;
 }
 
-export function startChat(_account: Account, _directory: Directory): Chat {
-  return { unsentCount: () => 0, async sync() {} };
+function answered({ store }: LiveList<TeamChat>): Promise<void> {
+  return new Promise((resolve) => {
+    if (!store.getState().loading) return resolve();
+    const unsubscribe = store.subscribe(({ loading }) => {
+      if (loading) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
+export function startChat(account: Account, directory: Directory): Chat {
+  const outbox = startOutbox(account, createCourier(account));
+  const drafts = startDrafts(account, outbox, () => newId(account.backend));
+  const markers = startReadMarkers(account);
+  const notices = startNotices(account);
+  const chats = openTeamChats(account);
+  raiseTeamNotices(account, { chats, markers, directory, notices });
+  account.onClose(chats.stop);
+
+  return {
+    chats,
+    typists: followTypists(account, chats),
+    markers,
+    outbox,
+    drafts,
+    notices,
+    unsentCount: outbox.unsentCount,
+    async sync() {
+      await Promise.all([outbox.flush(), markers.report()]);
+      // With no gateway, only the list can tell a phone that was asleep of new messages.
+      const listening = !account.platform.push && account.network.getState().online;
+      if (listening) await within(LIST_TIMEOUT_MS, answered(chats));
+    },
+  };
 }
 
 /** Removes every file and notification that chats left on the phone. */
-export async function wipeChatFiles(_platform: Platform): Promise<void> {}
+export async function wipeChatFiles({
+  unsentFiles,
+  media,
+  notifications,
+}: Platform): Promise<void> {
+  await Promise.all([unsentFiles.clear(), media?.clear(), notifications.dismissAll()]);
+}

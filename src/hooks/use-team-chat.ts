@@ -1,0 +1,77 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import type { TeamChat } from '@schemas/team-chat';
+import { firstUnread, unreadIn } from '@/services/chat/read-markers';
+import { openTeamChat } from '@/services/chat/team-chats';
+import { reportTyping } from '@/services/chat/typing';
+import { useEmployeeName } from './use-employee-name';
+import { useLiveList } from './use-live-list';
+import type { WindowView } from './use-message-window';
+import { useOnScreen } from './use-on-screen';
+import { useWorkspace } from './use-services';
+
+/** One chat, live. `lost` says that the user is no longer in it. */
+export function useTeamChat(chatId: string): { chat: TeamChat | undefined; lost: boolean } {
+  const { account, chat: service } = useWorkspace();
+  const listed = useStore(service.chats.store, ({ items }) =>
+    items.find(({ id }) => id === chatId),
+  );
+  const own = useLiveList(useCallback(() => openTeamChat(account, chatId), [account, chatId]));
+  const lost = !listed && own.error?.reason === 'forbidden';
+  useEffect(() => reportTyping(account, service.drafts, chatId), [account, service, chatId]);
+  return { chat: lost ? undefined : (listed ?? own.items[0]), lost };
+}
+
+/** A group's name, or the other person's. */
+export function useChatTitle(): (chat: TeamChat) => string {
+  const { userId } = useWorkspace().account;
+  const nameOf = useEmployeeName();
+  return (chat) => chat.name ?? nameOf(chat.memberIds.find((id) => id !== userId) ?? '');
+}
+
+/** Who is typing in a chat, in words. */
+export function useTypingText({ id, type }: TeamChat): string | null {
+  const { t } = useTranslation('chat');
+  const nameOf = useEmployeeName();
+  const [first, ...others] = useStore(useWorkspace().chat.typists, (all) => all[id]) ?? [];
+  if (!first) return null;
+  if (type === 'direct') return t('typing.direct');
+  if (others.length > 0) return t('typing.several', { count: others.length + 1 });
+  return t('typing.named', { name: nameOf(first) });
+}
+
+export function useTeamBadge(): number {
+  const { account, chat } = useWorkspace();
+  const seen = useStore(chat.markers.seen);
+  return useStore(chat.chats.store, ({ items }) =>
+    items.reduce((total, item) => total + unreadIn(item, account.userId, seen), 0),
+  );
+}
+
+/** Marks what is on screen as read. Returns the message that was the first unread on arrival. */
+export function useReading(chat: TeamChat | undefined, window: WindowView): string | null {
+  const { account, chat: service } = useWorkspace();
+  const { userId } = account;
+  const { markers } = service;
+  const { items, source, hasNewer } = window;
+
+  const seenHere = useStore(markers.seen, (seen) => seen[chat?.id ?? ''] ?? 0);
+  const marker = Math.max(chat?.readUpTo[userId] ?? 0, seenHere);
+  const [since, setSince] = useState<number>();
+  if (chat && since === undefined) setSince(marker);
+  // What arrives while the user is watching is not unread.
+  const [until, setUntil] = useState(Infinity);
+  if (source === 'server' && until === Infinity) setUntil(items[0]?.sentAt ?? 0);
+
+  const latestIncoming = items.find(({ authorId }) => authorId !== userId)?.sentAt ?? 0;
+  // The count may rest on a message that has been erased since.
+  const counted = source === 'server' && chat?.unread[userId] ? chat.lastMessageAt : 0;
+  const upTo = Math.max(latestIncoming, counted);
+  const readId = useOnScreen() && !hasNewer && upTo > marker ? chat?.id : undefined;
+  useEffect(() => {
+    if (readId) markers.markRead(readId, upTo);
+  }, [markers, readId, upTo]);
+
+  return since === undefined ? null : firstUnread(window, userId, { since, until });
+}

@@ -1,0 +1,41 @@
+import type { TeamChat } from '@schemas/team-chat';
+import { watchTeamChat, watchTeamChats } from '@/api-client/team-chats';
+import { openLiveList, type ListState, type LiveList } from '../live/live-list';
+import type { Account } from '../session/account';
+import { messageCacheName } from './message-window';
+
+const PAGE_SIZE = 50;
+
+/** The user's chats by last activity. */
+export function openTeamChats(account: Account): LiveList<TeamChat> {
+  return openLiveList(account, {
+    cacheName: 'team-chats',
+    pageSize: PAGE_SIZE,
+    watch: (count, observer) => watchTeamChats(account.backend, account, count, observer),
+  });
+}
+
+/** One chat, which the list may not hold yet. It fails as `forbidden` once the user is out of it. */
+export function openTeamChat(account: Account, chatId: string): LiveList<TeamChat> {
+  return openLiveList(account, {
+    pageSize: 1,
+    watch: (_count, observer) =>
+      watchTeamChat(account.backend, chatId, {
+        next: (chat) => observer.next(chat ? [chat] : []),
+        error(error) {
+          const { cache } = account.saved;
+          if (error.reason === 'forbidden') void cache.remove(messageCacheName([chatId]));
+          observer.error(error);
+        },
+      }),
+  });
+}
+
+/** The chats that got a message between two states of the list. A first load brings no news. */
+export function withNewMessage(now: ListState<TeamChat>, before: ListState<TeamChat>): TeamChat[] {
+  if (now.items === before.items || before.source === 'none') return [];
+  const known = new Map(before.items.map((chat) => [chat.id, chat.lastMessageAt]));
+  // A chat that is older than the whole page was only scrolled to.
+  const pageEnd = before.items.length >= PAGE_SIZE ? before.items.at(-1)?.lastMessageAt : undefined;
+  return now.items.filter((chat) => chat.lastMessageAt > (known.get(chat.id) ?? pageEnd ?? 0));
+}
