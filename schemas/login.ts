@@ -47,10 +47,7 @@ export const companyIdSchema = z
 
 export const MIN_PASSWORD_LENGTH = 12;
 
-export const ownPasswordSchema = z
-  .string()
-  .min(MIN_PASSWORD_LENGTH, 'password-short')
-  .max(128, 'too-long');
+export const ownPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(128, 'too-long');
 
 /** A login with its generated password, which is shown once and stored by Auth alone. */
 export interface Credentials {

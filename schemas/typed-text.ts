@@ -19,4 +19,4 @@ export const nameSchema = z
   .overwrite((name) => name.replace(/\s+/g, ' ').trim())
   .min(1, 'required')
   .max(100, 'too-long')
-  .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'hidden-characters');
+  .regex(/^[^\p{Cc}\p{Cs}\uFFFD]*$/u, 'hidden-characters');

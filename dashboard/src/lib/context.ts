@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import type { CompanyView } from '@schemas/company';
 import type { Backend } from '@/api-client/backend';
 import type { Session } from './session';
 
@@ -16,4 +17,10 @@ export const DashboardContext = createContext<Dashboard | null>(null);
 
 export function useDashboard(): Dashboard {
   return use(DashboardContext)!;
+}
+
+export const CompanyContext = createContext<CompanyView | null>(null);
+
+export function useCompany(): CompanyView {
+  return use(CompanyContext)!;
 }

@@ -17,11 +17,14 @@ export type SendableForm<Values extends FieldValues> = UseFormReturn<Values> & {
   submit: () => Promise<void>;
 };
 
+/** Marks a form that stays on the page as saved: with these values, or with its first ones. */
+type Reset<Values> = (values?: Values) => void;
+
 /** A form that shows a refusal at the field that it names. An error's message is a reason. */
 export function useSchemaForm<Values extends FieldValues>(
   schema: z.ZodType<unknown, Values>,
   defaultValues: NoInfer<Values>,
-  send: (values: Values) => Promise<unknown>,
+  send: (values: Values, reset: Reset<Values>) => Promise<unknown>,
 ): SendableForm<Values> {
   const form = useForm<Values>({
     // The server parses the same schema, so it gets the values as they were typed.
@@ -31,7 +34,7 @@ export function useSchemaForm<Values extends FieldValues>(
 
   const submit = form.handleSubmit(async (values) => {
     try {
-      await send(values);
+      await send(values, form.reset);
     } catch (error) {
       const field = error instanceof RefusalError ? error.field : undefined;
       const place = field && get(values, field) !== undefined ? (field as Path<Values>) : 'root';
@@ -45,12 +48,16 @@ export function useSchemaForm<Values extends FieldValues>(
 export function useActionForm<Name extends ActionName>(
   name: Name,
   defaultValues: Input<Name>,
-  onDone: (output: Output<Name>, values: Input<Name>) => void,
+  onDone: (
+    output: Output<Name>,
+    values: Input<Name>,
+    reset: Reset<Input<Name> & FieldValues>,
+  ) => void,
 ): SendableForm<Input<Name> & FieldValues> {
   type Values = Input<Name> & FieldValues;
   const { mutateAsync } = useAction(name, { onError: undefined });
   const schema = adminActions[name].input as z.ZodType as z.ZodType<unknown, Values>;
-  return useSchemaForm<Values>(schema, defaultValues as Values, async (values) =>
-    onDone(await mutateAsync(values), values),
+  return useSchemaForm<Values>(schema, defaultValues as Values, async (values, reset) =>
+    onDone(await mutateAsync(values), values, reset),
   );
 }

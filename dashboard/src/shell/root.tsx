@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { ImportPage } from '../import/import-page';
+import { CompanyContext } from '../lib/context';
 import { Loaded, useAnswer, useDashboard } from '../ui';
 import { SECTIONS } from './pages';
 import { Sidebar } from './sidebar';
@@ -24,7 +26,9 @@ function SignedIn(): ReactElement {
     <div className="shell">
       <Sidebar company={company.data} current={name} />
       <main>
-        <Content />
+        <CompanyContext value={company.data}>
+          {route === 'import' ? <ImportPage /> : <Content />}
+        </CompanyContext>
       </main>
     </div>
   );

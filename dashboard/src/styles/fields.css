@@ -66,6 +66,14 @@
     margin-left: var(--space-md);
   }
 
+  .suffix {
+    max-width: 50%;
+    padding-right: var(--space-md);
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
+
   .chevron {
     position: absolute;
     right: var(--space-md);

@@ -4,4 +4,6 @@
 @import './fields.css';
 @import './surfaces.css';
 @import './overlays.css';
+@import './table.css';
 @import './shell.css';
+@import './pages.css';

@@ -40,10 +40,6 @@
   align-items: center;
   gap: var(--space-md);
   overflow-wrap: anywhere;
-
-  .badge {
-    margin: var(--space-xs) var(--space-xs) 0 0;
-  }
 }
 
 .badge {

@@ -44,6 +44,19 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
   );
 }
 
+/** Tells how something ended. */
+export function NoticeDialog({ children, ...dialog }: DialogProps): ReactElement {
+  const { t } = useTranslation('dashboard');
+  return (
+    <Dialog {...dialog}>
+      {children}
+      <div className="actions">
+        <Button label={t('done')} onClick={dialog.onClose} />
+      </div>
+    </Dialog>
+  );
+}
+
 interface FormDialogProps<Values extends FieldValues> extends DialogProps {
   form: SendableForm<Values>;
   submitLabel: string;

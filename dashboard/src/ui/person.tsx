@@ -5,10 +5,10 @@ import { avatarFill, initialsOf } from '@/utils/initials';
 interface PersonProps {
   displayName: string;
   login: string;
-  badges?: ReactNode;
+  children?: ReactNode;
 }
 
-export function Person({ displayName, login, badges }: PersonProps): ReactElement {
+export function Person({ displayName, login, children }: PersonProps): ReactElement {
   return (
     <div className="person">
       <span aria-hidden className="disc" style={{ background: fills[avatarFill(displayName)] }}>
@@ -17,7 +17,7 @@ export function Person({ displayName, login, badges }: PersonProps): ReactElemen
       <div>
         <strong>{displayName}</strong>
         <p className="hint">{login}</p>
-        {badges}
+        {children}
       </div>
     </div>
   );
