@@ -71,7 +71,9 @@ service cloud.firestore {
     }
 
     match /transferEvents/{eventId} {
-      allow read: if isViewer(conversation(resource.data.conversationId));
+      // Whoever lost a conversation learns of it from the event.
+      allow read: if (resource.data.fromUserId == request.auth.uid && worksAt(resource.data.companyId))
+        || isViewer(conversation(resource.data.conversationId));
     }
 
     match /messages/{messageId} {
@@ -102,16 +104,17 @@ service cloud.firestore {
           && (message.quote == null || (message.replyToId != null && isText(message.quote, 1000)));
       }
 
-      allow read: if resource.data.kind == 'team'
-        ? isMember(chat(resource.data.conversationId))
-        : isViewer(conversation(resource.data.conversationId));
+      function mayPost(message) {
+        return (message.kind == 'team' && isMember(chat(message.conversationId)))
+          || (message.kind == 'client' && isAssignee(conversation(message.conversationId)));
+      }
+
+      allow read: if (resource.data.kind == 'team' && isMember(chat(resource.data.conversationId)))
+        || (resource.data.kind == 'client' && isViewer(conversation(resource.data.conversationId)));
       // A retry must learn whether its first attempt arrived, even after losing the chat.
       allow get: if worksAt(me().companyId)
         && (resource == null || resource.data.authorId == request.auth.uid);
-      allow create: if isOwnMessage(request.resource.data) && (request.resource.data.kind == 'team'
-        ? isMember(chat(request.resource.data.conversationId))
-        : request.resource.data.kind == 'client'
-          && isAssignee(conversation(request.resource.data.conversationId)));
+      allow create: if isOwnMessage(request.resource.data) && mayPost(request.resource.data);
     }
 
     match /devices/{deviceId} {

@@ -8,7 +8,7 @@ import { sha256 } from '../../functions/src/core/secrets';
 import { functionsUrl, HOST, type Ports } from '../stack/addresses';
 import { emulatorServer } from '../stack/emulator-server';
 
-const PASSWORD = 'offhook-dev';
+export const PASSWORD = 'offhook-dev';
 const PBX_SECRET = 'dev-pbx-secret';
 
 /** The dev PBX sends every number that is not an extension to this account. */

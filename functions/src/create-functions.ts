@@ -19,7 +19,7 @@ import { requireAdmin, requireEmployee } from './core/callers';
 import { serveActions } from './core/serve-actions';
 import { createServer, type ServerParts } from './core/server';
 import { settleAll } from './core/settle-all';
-import { inboxHandlers } from './inbox';
+import { inboxHandlers, sweepInbox } from './inbox';
 import { sessionHandlers } from './session/handlers';
 import { createStandingFunction } from './session/standing';
 import { supervisorHandlers } from './supervisor';
@@ -69,7 +69,7 @@ export function createFunctions({
       },
     ),
     sweep: onSchedule({ schedule: 'every 5 minutes', memory: '1GiB', timeoutSeconds: 280 }, () =>
-      settleAll([sweepAccounts(server), sweepChannels(server)]),
+      settleAll([sweepAccounts(server), sweepChannels(server), sweepInbox(server)]),
     ),
   };
 }

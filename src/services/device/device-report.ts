@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LineStatus } from '@schemas/sip-account';
 import { removeDevice, saveDevice } from '@/api-client/devices';
-import { newId } from '@/api-client/documents';
 import type { Account } from '../session/account';
 
 export interface DeviceReport {
@@ -10,20 +9,13 @@ export interface DeviceReport {
   registerPush(): Promise<void>;
 }
 
-async function deviceIdOf({ saved, backend, userId, log }: Account): Promise<string> {
-  const id = (await saved.kept.read<string>('device-id')) ?? `${userId}_${newId(backend)}`;
-  await saved.kept.write('device-id', id).catch(log.failure('saving the device id'));
-  return id;
-}
-
 /** Tells the server how to push to this phone, and the administrator how its line is doing. */
 export function startDeviceReport(
   account: Account,
   line: Pick<StoreApi<LineStatus>, 'getState' | 'subscribe'>,
 ): DeviceReport {
-  const { backend, companyId, userId, platform, settings, network, log } = account;
+  const { backend, companyId, userId, deviceId, platform, settings, network, log } = account;
   const store = createStore<{ pushToken: string | null }>(() => ({ pushToken: null }));
-  const deviceId = deviceIdOf(account);
   let reported = '';
   let closed = false;
   // Until the gateway answers, a report would take the last token away from the server.

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { User } from '@schemas/user';
 import { createPerform, type Perform } from '@/api-client/actions';
 import type { Backend } from '@/api-client/backend';
+import { newId } from '@/api-client/documents';
 import { reasonOf } from '@/api-client/refusal-error';
 import { within } from '@/utils/within';
 import type { Phone } from '../phone';
@@ -15,6 +16,8 @@ export interface Account extends Phone {
   backend: Backend;
   userId: string;
   companyId: string;
+  /** Names this phone to the server for as long as the account stays on it. */
+  deviceId: Promise<string>;
   /** The user's own document, live. */
   me: StoreApi<User>;
   saved: SavedData;
@@ -39,11 +42,20 @@ export function openAccount(
     if (['forbidden', 'disabled', 'expired'].includes(reasonOf(error))) checkStanding();
   }
 
+  async function loadDeviceId(): Promise<string> {
+    const stored = await saved.kept.read<string>('device-id').catch(() => null);
+    if (stored) return stored;
+    const id = `${user.id}_${newId(backend)}`;
+    await saved.kept.write('device-id', id).catch(phone.log.failure('saving the device id'));
+    return id;
+  }
+
   const account: Account = {
     ...phone,
     backend,
     userId: user.id,
     companyId: user.companyId,
+    deviceId: loadDeviceId(),
     me: createStore(() => user),
     saved,
     noteRefusal,
