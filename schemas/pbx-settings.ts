@@ -8,7 +8,7 @@ const isHost = (text: string): boolean => z.regexes.hostname.test(text);
 const isPort = (text: string): boolean => /^[1-9]\d*$/.test(text) && Number(text) <= 65535;
 
 // These go into SIP addresses and headers as they are.
-const hostSchema = z.string().trim().toLowerCase().refine(isHost, 'host');
+export const hostSchema = z.string().trim().toLowerCase().refine(isHost, 'host');
 const hostAndPortSchema = z
   .string()
   .toLowerCase()
@@ -22,7 +22,7 @@ export function certificatesIn(text: string): string[] {
   return text.match(/-----BEGIN CERTIFICATE-----[\w\s+/=]+-----END CERTIFICATE-----/g) ?? [];
 }
 
-const certificatesSchema = z
+export const certificatesSchema = z
   .string()
   .max(32_000, 'too-long')
   .refine((text) => !text.includes('PRIVATE KEY'), 'private-key')
