@@ -59,6 +59,16 @@ describe('reading a spreadsheet', () => {
     expect(sheet.ignoredColumns).toEqual(['Отдел']);
   });
 
+  it.each(['1 001', '1\u00a0001', '1,001', '1001.0', '1 001,00'])(
+    'reads the number %j as 1001, except in a password',
+    async (number) => {
+      const [cells] = await cellsOf(
+        `name;login;ext;sip user;sip password\nA;a${`;${number}`.repeat(3)}`,
+      );
+      expect(cells).toMatchObject({ extension: '1001', sipUser: '1001', sipPassword: number });
+    },
+  );
+
   it('marks a row whose unquoted comma has shifted its cells', async () => {
     const { rows } = await read('login,ext,name\nvera,100,Orlova, Vera\nanna,101,Anna,,');
     expect(rows.map(({ overflows }) => overflows)).toEqual([true, false]);

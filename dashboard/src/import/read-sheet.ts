@@ -6,6 +6,7 @@ export const MAX_FILE_MB = 5;
 const DELIMITERS = [',', ';', '\t', '|'];
 const REQUIRED = ['displayName', 'login', 'extension'] as const;
 export const COLUMNS = [...REQUIRED, 'role', 'supervisorId', 'sipUser', 'sipPassword'] as const;
+const NUMERIC = ['extension', 'supervisorId', 'sipUser'] as const;
 
 export interface SheetRow {
   /** As a spreadsheet numbers it. */
@@ -32,6 +33,12 @@ function decode(bytes: Uint8Array): string | null {
   } catch {
     return null;
   }
+}
+
+/** Undoes a spreadsheet's number format: `1 001`, `1,001` and `1001.0` are all 1001. */
+function unformatted(cell: string): string {
+  const [, digits] = /^(\d{1,3}(?:[\s,]\d{3})+|\d+)(?:[.,]00?)?$/.exec(cell) ?? [];
+  return digits?.replace(/\D/g, '') ?? cell;
 }
 
 function missingIn(header: string[]): string[] {
@@ -88,6 +95,7 @@ export async function readSheet(file: Blob): Promise<Sheet | Unreadable> {
           .trim(),
       ]),
     ) as SheetRow['cells'];
+    for (const name of NUMERIC) cells[name] = unformatted(cells[name]);
     return [{ row: index + 1, cells, overflows: texts.slice(header.length).some(Boolean) }];
   });
   if (rows.length === 0) return { problem: 'empty' };

@@ -1,0 +1,178 @@
+import { afterEach, describe, expect, it, vi } from 'vitest';
+import { fetchStanding, fetchUser } from '@/api-client/users';
+import { sweepAccounts } from '../../functions/src/accounts';
+import { authUserOf, documentsHolding, editOf, inProcess, stored } from '../support/accounts';
+import { clientOf } from '../support/client';
+import { newCompany, testServer } from '../support/company';
+
+afterEach(() => vi.restoreAllMocks());
+
+/** Anna, signed in, with a phone that gets pushes and a customer of her own. */
+async function annaAtWork() {
+  const { id: companyId, admin, employees } = await newCompany();
+  const { anna, vera } = employees;
+  const { db } = testServer();
+  const [device, conversation] = [`devices/${anna.id}_phone`, `clientConversations/${companyId}`];
+  await db.doc(device).set({ companyId, userId: anna.id, pushToken: null, reportedAt: new Date() });
+  await db.doc(`customers/${companyId}`).set({ companyId });
+  await db.doc(conversation).set({
+    companyId,
+    customerId: companyId,
+    customerName: 'Customer',
+    channel: 'web',
+    status: 'private',
+    assigneeId: anna.id,
+    viewers: [anna.id, vera.id],
+    lastMessageAt: new Date(),
+    unansweredAt: null,
+    unread: 0,
+  });
+  const { administer } = await clientOf(admin);
+  const departure = { userId: anna.id, successorId: '' };
+  return {
+    admin,
+    administer,
+    anna,
+    vera,
+    phone: await clientOf(anna),
+    device,
+    conversation,
+    departure,
+  };
+}
+
+describe('a password reset', () => {
+  it('voids a sign-in of the same second, and the new password works at once', async () => {
+    const { admin, anna, device } = await annaAtWork();
+    const { auth } = testServer();
+    let lastMoment;
+    vi.spyOn(auth, 'updateUser').mockImplementationOnce(async (...change) => {
+      lastMoment = await clientOf(anna);
+      return auth.updateUser(...change);
+    });
+    const fresh = await clientOf(
+      await inProcess(admin)('employee.resetPassword', { userId: anna.id }),
+    );
+
+    expect(await fetchUser(fresh.backend, anna.id)).toMatchObject({ active: true });
+    await expect(lastMoment.perform('session.sipAccount')).rejects.toThrow('expired');
+    await expect(fetchUser(lastMoment.backend, anna.id)).rejects.toThrow('forbidden');
+    await expect(clientOf(anna)).rejects.toThrow('invalid-credentials');
+    expect(await stored(device)).toBeUndefined();
+  });
+});
+
+describe('deactivation', () => {
+  it('locks out at once and frees the customers, and reactivation revives no session', async () => {
+    const { administer, anna, phone, device, conversation, departure } = await annaAtWork();
+    await administer('employee.deactivate', departure);
+    await expect(phone.perform('session.sipAccount')).rejects.toThrow('disabled');
+    await expect(clientOf(anna)).rejects.toThrow('disabled');
+    expect(await fetchStanding(phone.backend, anna.id)).toBe('disabled');
+    expect(await stored(device)).toBeUndefined();
+    expect(await stored(conversation)).toMatchObject({ status: 'unattended', assigneeId: null });
+
+    await administer('employee.reactivate', { userId: anna.id });
+    await expect(phone.perform('session.sipAccount')).rejects.toThrow('expired');
+    expect(await fetchStanding((await clientOf(anna)).backend, anna.id)).toBe('active');
+  });
+});
+
+it("takes a person's customers from their former supervisor, and leaves their phone alone", async () => {
+  const { administer, anna, device, conversation } = await annaAtWork();
+  await administer('employee.update', editOf(anna, { supervisorId: '' }));
+  expect((await stored(conversation)).viewers).toEqual([anna.id]);
+  expect(await stored(device)).toBeDefined();
+});
+
+describe('erasure', () => {
+  it('can be asked for and declined', async () => {
+    const { administer, anna, phone } = await annaAtWork();
+    const asking = async () =>
+      (await administer('employee.list')).flatMap(({ id, deletionRequestedAt }) =>
+        deletionRequestedAt ? id : [],
+      );
+    await phone.perform('session.requestDeletion');
+    expect(await asking()).toEqual([anna.id]);
+    await administer('employee.declineDeletion', { userId: anna.id });
+    expect(await asking()).toEqual([]);
+  });
+
+  it('ends access first, and the sweep finishes what was interrupted', async () => {
+    const { admin, administer, anna, phone, device, departure } = await annaAtWork();
+    const server = testServer();
+    const duty = server.db.doc(`accountFollowUps/${anna.id}`);
+    const media: any = { delete: vi.fn().mockRejectedValue(new Error('down')) };
+    await server.db.doc(`preferences/${anna.id}`).set({ muteUnattended: true });
+    vi.spyOn(server.auth, 'deleteUser').mockRejectedValueOnce(new Error('down'));
+
+    expect(await inProcess(admin, { ...server, media })('employee.erase', departure)).toEqual({
+      finished: false,
+    });
+    expect(await fetchStanding(phone.backend, anna.id)).toBe('erased');
+    await expect(phone.perform('session.sipAccount')).rejects.toThrow('forbidden');
+
+    media.delete = vi.fn();
+    await sweepAccounts({ ...server, media });
+    expect(media.delete).toHaveBeenCalledWith(expect.stringContaining(anna.id));
+    expect(await authUserOf(anna.login)).toBeUndefined();
+    expect(
+      await documentsHolding(
+        anna.login,
+        device,
+        `sipAccounts/${anna.id}`,
+        `preferences/${anna.id}`,
+      ),
+    ).toEqual([]);
+    expect((await administer('audit.list', { after: null })).entries).toMatchObject([
+      { event: 'employee.erased', subjectName: null },
+    ]);
+
+    await duty.update({ queuedAt: new Date(0) });
+    await sweepAccounts(server);
+    expect((await duty.get()).exists).toBe(false);
+  });
+});
+
+describe('administrators', () => {
+  async function twoAdmins() {
+    const { admin } = await newCompany({});
+    const first = await clientOf(admin);
+    const made = await first.administer('admin.create', { login: 'Oleg', displayName: 'Oleg' });
+    return { admin, first, oleg: { ...admin, ...made }, second: await clientOf(made) };
+  }
+
+  it('change and reset passwords, which ends the old sessions', async () => {
+    const { admin, first, oleg, second } = await twoAdmins();
+    const reset = await first.administer('admin.resetPassword', { adminId: oleg.id });
+    await expect(first.administer('admin.changePassword', { password: 'short' })).rejects.toThrow(
+      'invalid: password',
+    );
+    await first.administer('admin.changePassword', { password: 'a longer password' });
+
+    for (const old of [first, second])
+      await expect(old.administer('admin.list')).rejects.toThrow('expired');
+    for (const credentials of [reset, { ...admin, password: 'a longer password' }]) {
+      expect(await (await clientOf(credentials)).administer('admin.list')).toHaveLength(2);
+    }
+  });
+
+  it('remove one another, but never the last one', async () => {
+    const { admin, first, oleg, second } = await twoAdmins();
+    await first.administer('admin.remove', { adminId: oleg.id });
+    await expect(second.administer('admin.list')).rejects.toThrow('forbidden');
+    expect(await authUserOf(oleg.login)).toBeUndefined();
+    await expect(first.administer('admin.remove', { adminId: admin.id })).rejects.toThrow(
+      'last-admin',
+    );
+  });
+
+  it('leave one when two remove each other at the same moment', async () => {
+    const { admin, oleg } = await twoAdmins();
+    await Promise.allSettled([
+      inProcess(admin)('admin.remove', { adminId: oleg.id }),
+      inProcess(oleg)('admin.remove', { adminId: admin.id }),
+    ]);
+    expect(await inProcess(admin)('admin.list')).toHaveLength(1);
+  });
+});
