@@ -44,7 +44,10 @@ const earliest = (known: number | null, at: number): number => Math.min(known ??
 export function addReport(leg: LegFacts, call: CallReport, from: Reporter): LegFacts {
   const { deviceId, knownSince, now } = from;
   const isWitness = leg.reports.every(
-    (report) => report.deviceId !== deviceId && (knownSince ?? Infinity) <= report.receivedAt,
+    (report) =>
+      report.deviceId !== deviceId &&
+      report.call.direction === call.direction &&
+      (knownSince ?? Infinity) <= report.receivedAt,
   );
   if (!isWitness || leg.reports.length >= MOST_KEPT) return leg;
   return { ...leg, reports: [...leg.reports, { deviceId, receivedAt: now, call }] };

@@ -1,33 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
+import IconPhone from '@tabler/icons-react-native/IconPhone';
 import IconUserCircle from '@tabler/icons-react-native/IconUserCircle';
 import IconUserPlus from '@tabler/icons-react-native/IconUserPlus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isMissed, type LoggedCall } from '@schemas/call-record';
 import { parseNumber } from '@schemas/phone-number';
+import { IconDisc } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/row';
 import { showToast } from '@/components/ui/toast';
 import { useDates } from '@/hooks/use-dates';
 import { usePlaceCall } from '@/hooks/use-place-call';
-import { outcomeOf } from '@/services/call-log/outcome';
 import { useCaller } from '../use-caller';
 import { CallIcon } from './call-icon';
+import { useCallWords } from './use-call-words';
 
-export function CallRow({ call }: { call: LoggedCall }): ReactElement {
+interface CallRowProps {
+  call: LoggedCall;
+  /** Shows that a tap calls, for lists where that is not expected. */
+  callButton?: boolean;
+}
+
+export function CallRow({ call, callButton }: CallRowProps): ReactElement {
   const { t } = useTranslation('calls');
   const navigation = useNavigation();
   const placeCall = usePlaceCall();
   // A call that the server has not seen yet may still turn out to be a customer's.
   const { title, card } = useCaller(call.remoteNumber, call.customerId !== null);
   const time = useDates().time(call.startedAt);
-  const outcome = t(`outcomes.${outcomeOf(call)}`);
-  // Beside a time of day, "4:05" would read as another one.
-  const length = { minutes: Math.floor(call.durationSec / 60), seconds: call.durationSec % 60 };
-  const duration =
-    call.result === 'answered'
-      ? t(length.minutes > 0 ? 'log.minutes' : 'log.seconds', length)
-      : null;
+  const { outcome, duration } = useCallWords(call);
   const isCustomer = card !== null && 'customerId' in card;
 
   function callBack(): void {
@@ -37,12 +39,15 @@ export function CallRow({ call }: { call: LoggedCall }): ReactElement {
 
   return (
     <Row
-      aria-label={[title, outcome, time, duration].filter(Boolean).join(', ')}
-      accessibilityHint={t('log.callBack')}
+      aria-label={[title, outcome, time, duration, callButton && t('log.callBack')]
+        .filter(Boolean)
+        .join(', ')}
+      accessibilityHint={callButton ? undefined : t('log.callBack')}
       title={title}
       titleTone={isMissed(call) ? 'danger' : 'strong'}
       detail={`${time} · ${duration ?? outcome}`}
       leading={<CallIcon call={call} />}
+      trailing={callButton && <IconDisc glyph={IconPhone} fill="primary" size={36} />}
       onPress={callBack}
       action={
         card && (

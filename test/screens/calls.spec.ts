@@ -1,0 +1,128 @@
+import { seedCalls } from '../../dev/seed/calls';
+import { urlOf } from '../../dev/stack/addresses';
+import { expectRegistered, pbxOf, plainPhone } from '../e2e/phone-lab';
+import { addCustomerWithPhone } from '../support/calls';
+import { testServer } from '../support/company';
+import { testPorts } from '../support/stack';
+import { button, capture, expect, test } from './fixtures';
+
+const LONG_NAME = 'Анастасия Константинопольская-Воскресенская';
+const [MARIA, ANASTASIA] = ['+79165550142', '+79035550117'];
+const contacts = [{ name: 'Oleg Warehouse', numbers: ['+7 (495) 555-01-17'] }];
+
+function actionsOn(page, t) {
+  return {
+    press: (key: string) => button(page, t(key)).click(),
+    see: (key: string) =>
+      expect(page.getByText(t(key)).filter({ visible: true }).first()).toBeVisible(),
+  };
+}
+
+test('the log, the dialer and a call from ring to end', async ({
+  company,
+  openPhone,
+  openOutside,
+  t,
+}) => {
+  await addCustomerWithPhone(company.id, 'Maria Ivanova', MARIA);
+  await addCustomerWithPhone(company.id, LONG_NAME, ANASTASIA);
+  await seedCalls(testPorts(), company);
+  const { anna, boris } = company.employees;
+  const [page, outside] = await Promise.all([openPhone(anna, { contacts }), openOutside()]);
+  const desk = await plainPhone(outside.page, {
+    wsUrl: urlOf(testPorts().pbx, 'ws'),
+    domain: company.domain,
+    username: boris.extension,
+    password: boris.sipPassword,
+  });
+  const { press, see } = actionsOn(page, t);
+  await expectRegistered(company, '101', '102');
+
+  await expect(page.getByText('Maria Ivanova').first()).toBeAttached();
+  await capture(page, 'calls-log');
+  await press('calls:log.openDialer');
+  await capture(page, 'calls-dialer-empty');
+  await page.getByRole('textbox').fill('10');
+  await capture(page, 'calls-dialer');
+  await page.getByRole('textbox').fill('+7 812 555-01-74 ext. 204');
+  await press('calls:dialer.call');
+  await see('calls:status.ringback');
+  await capture(page, 'calls-ringback');
+  await outside.answer();
+  await expect(page.getByRole('timer')).toBeVisible();
+  await capture(page, 'calls-extension');
+  await outside.hangUp();
+
+  await outside.call('101', ANASTASIA);
+  await expect(page.getByRole('heading', { name: LONG_NAME })).toBeVisible();
+  await capture(page, 'calls-incoming');
+  await press('calls:incoming.answer');
+  await press('calls:call.hold');
+  await see('calls:status.held');
+  await capture(page, 'calls-held');
+  await press('calls:call.minimise');
+  await capture(page, 'calls-return-bar');
+  await outside.hangUp();
+
+  await outside.call('101', MARIA);
+  await press('calls:incoming.answer');
+  await press('calls:call.keypad');
+  for (const key of '204#') await button(page, key).click();
+  await capture(page, 'calls-keypad');
+  await press('common:dismiss');
+  await press('calls:call.transfer');
+  await page.getByRole('radio', { name: 'Dina' }).click();
+  await capture(page, 'calls-transfer');
+  await press('common:dismiss');
+  await capture(page, 'calls-in-call');
+  await desk.call('101');
+  await see('calls:incoming.second');
+  await capture(page, 'calls-waiting');
+  await Promise.all([desk.hangUp(), outside.hangUp()]);
+
+  await page
+    .getByRole('button', { name: /^Maria Ivanova, / })
+    .first()
+    .click();
+  await outside.reaches({ state: 'ringing' });
+  await outside.hangUp(486);
+  await see('calls:ended.busy');
+  // This screen leaves by itself, so there is time for one width only.
+  await capture(page, 'calls-ended', [390]);
+});
+
+test('an empty log, a paused line, a line that is down and no microphone', async ({
+  company,
+  openPhone,
+  t,
+}) => {
+  const { egor } = company.employees;
+  const page = await openPhone(egor, { permissions: { microphone: 'blocked' } });
+  const { press, see } = actionsOn(page, t);
+  await expectRegistered(company, '104');
+
+  await press('account:profile.title');
+  await page.getByRole('button', { name: t('calls:pause.title') }).click();
+  await capture(page, 'calls-pause');
+  await page.getByRole('button', { name: t('calls:pause.choices.hour') }).click();
+  await press('common:back');
+  await see('calls:log.empty.all');
+  await capture(page, 'calls-paused');
+
+  await press('calls:log.openDialer');
+  await page.getByRole('textbox').fill('101');
+  await press('calls:dialer.call');
+  await see('calls:microphone.title');
+  await capture(page, 'calls-microphone');
+  await press('common:back');
+  await pbxOf(company, { running: false });
+  await page.getByRole('textbox').fill('1-800-FLOWERS');
+  await see('calls:refusals.not-registered');
+  await capture(page, 'calls-dialer-blocked');
+
+  await press('common:back');
+  await testServer().db.doc(`sipAccounts/${egor.id}`).delete();
+  await testServer().db.doc(`users/${egor.id}`).update({ lineRevision: 2 });
+  await see('common:lineErrors.not-configured');
+  await capture(page, 'calls-line-fault');
+});
