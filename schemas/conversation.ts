@@ -1,4 +1,4 @@
-import type { Attachment, Message, SystemEvent } from './message';
+import type { Message, Preview, SystemEvent } from './message';
 
 export const CHANNELS = ['web', 'max', 'email'] as const;
 export type Channel = (typeof CHANNELS)[number];
@@ -23,12 +23,7 @@ export interface ClientConversation {
   /** `[EVERYONE]`, or the assignee and their supervisor while it is private. */
   viewers: string[];
   /** The latest message of the customer or an employee. */
-  preview: {
-    messageId: string;
-    text: string;
-    attachmentType: Attachment['type'] | null;
-    authorType: Message['authorType'];
-  };
+  preview: Preview & { messageId: string; authorType: Message['authorType'] };
   previewAt: number;
   /** Orders the list. A hand-over counts too, so that its receiver finds it on top. */
   lastMessageAt: number;

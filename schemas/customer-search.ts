@@ -1,12 +1,12 @@
 import { visitorCode, type Customer } from './customer';
-import { matchKey } from './phone-number';
+import { digitsOf, matchKey } from './phone-number';
 import { matchesSearch, queryToken, searchTokens } from './search';
 
 type Searched = Pick<Customer, 'id' | 'name' | 'phones' | 'emails' | 'claimedEmails'>;
 
 /** People recall any part of a number, so each of its tails counts as a word. */
 function tailsOf(phone: string): string[] {
-  const digits = phone.replace(/\D/g, '');
+  const digits = digitsOf(phone);
   return [...digits].map((_, start) => digits.slice(start));
 }
 

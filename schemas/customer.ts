@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import type { ClientConversation } from './conversation';
+import type { Language } from './device';
+import { digitsOf, parseNumber } from './phone-number';
 
 export const MAX_NAME_LENGTH = 120;
 /** Of phones, and of e-mail addresses, on one card. */
@@ -7,7 +9,13 @@ export const MAX_CONTACTS = 20;
 export const MAX_CONVERSATIONS = 40;
 
 /** What every employee may know of a conversation, even of one that is private to a colleague. */
-export type ConversationOutline = Pick<ClientConversation, 'channel' | 'address' | 'assigneeId'>;
+export interface ConversationOutline extends Pick<
+  ClientConversation,
+  'channel' | 'address' | 'assigneeId'
+> {
+  /** The agent from whom the assignee took it over. */
+  takenFromId?: string;
+}
 
 /** `customers/{id}`. Written by the server alone; the company's employees can read it. */
 export interface Customer {
@@ -24,6 +32,8 @@ export interface Customer {
   maxUserId: string | null;
   /** By conversation id. */
   conversations: Record<string, ConversationOutline>;
+  /** The keys of `conversations`, by which a conversation finds its card. */
+  conversationIds: string[];
   /** `matchKey` of each phone, by which calls are linked. */
   phoneKeys: string[];
   searchTokens: string[];
@@ -34,6 +44,16 @@ export function visitorCode(customerId: string): string {
   return customerId.slice(0, 4).toUpperCase();
 }
 
+const VISITOR: Record<Language, string> = { en: 'Visitor', ru: 'Посетитель' };
+
+/** What screens and notifications call a customer. */
+export function customerTitle(
+  { id, name }: Pick<Customer, 'id' | 'name'>,
+  language: Language,
+): string {
+  return name || `${VISITOR[language]} ${visitorCode(id)}`;
+}
+
 /** Pasted text brings invisible direction marks and full-width digits with it. */
 const pasted = z
   .string()
@@ -42,7 +62,9 @@ const pasted = z
   .trim();
 
 export const nameSchema = z.string().trim().max(MAX_NAME_LENGTH);
-export const phoneSchema = pasted.regex(/^\(?\+?(?:[\s\p{Pd}−()./]*\d){3,20}\)?$/u);
+export const phoneSchema = pasted.refine(
+  (typed) => 'number' in parseNumber(typed) && digitsOf(typed).length >= 3,
+);
 export const emailSchema = pasted
   .toLowerCase()
   .max(254)

@@ -1,44 +1,47 @@
 import type { ClientConversation } from './conversation';
-import { visitorCode } from './customer';
+import { customerTitle } from './customer';
 import type { Language } from './device';
+import { describePreview, type MessagePush } from './push';
 
 export type NoticeKind = 'waiting' | 'message' | 'transferred' | 'taken-over';
 
-const WORDS = {
+const HEADLINES: Record<Language, Record<NoticeKind, string | null>> = {
   en: {
-    visitor: 'Visitor',
+    message: null,
     waiting: 'Waiting for an agent',
     transferred: 'Transferred to you',
     'taken-over': 'Your supervisor took over this conversation',
-    image: 'Photo',
-    video: 'Video',
-    file: 'File',
-    other: 'Message',
   },
   ru: {
-    visitor: 'Посетитель',
+    message: null,
     waiting: 'Ждёт оператора',
     transferred: 'Диалог передан вам',
     'taken-over': 'Руководитель забрал этот диалог',
-    image: 'Фото',
-    video: 'Видео',
-    file: 'Файл',
-    other: 'Сообщение',
   },
 };
 
-export type NoticeSubject = Pick<ClientConversation, 'customerId' | 'customerName'> &
-  Partial<Pick<ClientConversation, 'preview'>>;
+export interface InboxNews {
+  kind: NoticeKind;
+  messageId: string;
+  conversation: Pick<ClientConversation, 'id' | 'customerId' | 'customerName'> &
+    Partial<Pick<ClientConversation, 'preview'>>;
+}
 
 /** One wording for the server's pushes and for the notices that a phone raises without them. */
-export function wordNotice(
+export function inboxNotice(
+  { kind, messageId, conversation }: InboxNews,
+  userId: string,
   language: Language,
-  kind: NoticeKind,
-  { customerId, customerName, preview }: NoticeSubject,
-): { title: string; body: string } {
-  const words = WORDS[language];
-  const title = customerName || `${words.visitor} ${visitorCode(customerId)}`;
-  if (kind === 'taken-over') return { title, body: words[kind] };
-  const said = preview?.text || words[preview?.attachmentType ?? 'other'];
-  return { title, body: kind === 'message' ? said : `${words[kind]}: ${said}` };
+): MessagePush {
+  const { id, customerId, customerName, preview } = conversation;
+  const said = kind !== 'taken-over' && preview && describePreview(preview, language);
+  return {
+    type: 'message',
+    kind: 'client',
+    userId,
+    conversationId: id,
+    messageId,
+    title: customerTitle({ id: customerId, name: customerName }, language),
+    body: [HEADLINES[language][kind], said].filter(Boolean).join(': '),
+  };
 }

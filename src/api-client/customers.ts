@@ -19,6 +19,17 @@ export function watchCustomer(
   return watchOne(doc(collectionOf(backend, 'customers'), id), observer);
 }
 
+/** Finds the card even of a conversation that the user may not read, and follows it through a merge. */
+export function watchCustomerOf(
+  backend: Backend,
+  companyId: string,
+  conversationId: string,
+  observer: Observer<Customer[]>,
+): () => void {
+  const holding = where('conversationIds', 'array-contains', conversationId);
+  return watchAll(query(customersOf(backend, companyId), holding, limit(1)), observer);
+}
+
 export async function fetchCustomerByPhoneKey(
   backend: Backend,
   companyId: string,

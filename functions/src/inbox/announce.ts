@@ -1,9 +1,10 @@
 import type { ClientConversation } from '@schemas/conversation';
-import { wordNotice, type NoticeKind } from '@schemas/inbox-notice';
+import { inboxNotice, type NoticeKind } from '@schemas/inbox-notice';
 import type { Message } from '@schemas/message';
 import { all, collection, one } from '../core/documents';
 import type { Server } from '../core/server';
 import { pushToUser } from '../push/push-to-user';
+import { inGroups } from './in-groups';
 
 async function queueWatchers({ db }: Server, companyId: string): Promise<string[]> {
   const users = collection(db, 'users').where('companyId', '==', companyId);
@@ -32,23 +33,14 @@ async function audienceOf(
 /** Pushes a customer's message or a hand-over to those whom it concerns. */
 export async function announce(server: Server, message: Message): Promise<void> {
   if (!server.push || message.automatic) return;
-  const { conversationId } = message;
   const conversations = collection(server.db, 'clientConversations');
-  const conversation = one(await conversations.doc(conversationId).get());
+  const conversation = one(await conversations.doc(message.conversationId).get());
   const audience = conversation && (await audienceOf(server, message, conversation));
   if (!audience) return;
 
   const [kind, userIds] = audience;
-  await Promise.all(
-    userIds.map((userId) =>
-      pushToUser(server, userId, (language) => ({
-        type: 'message',
-        kind: 'client',
-        userId,
-        conversationId,
-        messageId: message.id,
-        ...wordNotice(language, kind, conversation),
-      })),
-    ),
+  const news = { kind, messageId: message.id, conversation };
+  await inGroups(userIds, (userId) =>
+    pushToUser(server, userId, (language) => inboxNotice(news, userId, language)),
   );
 }

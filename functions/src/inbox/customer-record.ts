@@ -10,7 +10,7 @@ import { refuse } from '../core/refuse';
 /** A customer without the fields that follow from the others. */
 export type CustomerFacts = Omit<
   Customer,
-  'phoneKeys' | 'searchTokens' | 'webVisitorId' | 'maxUserId'
+  'conversationIds' | 'phoneKeys' | 'searchTokens' | 'webVisitorId' | 'maxUserId'
 >;
 
 export function blankCustomer(id: string, companyId: string): CustomerFacts {
@@ -37,6 +37,7 @@ export function writeCustomer(db: Firestore, tx: Transaction, customer: Customer
     ...facts,
     webVisitorId: addressOn('web'),
     maxUserId: addressOn('max'),
+    conversationIds: Object.keys(facts.conversations),
     phoneKeys: facts.phones.flatMap((phone) => matchKey(phone) ?? []),
     searchTokens: customerTokens(customer),
   });

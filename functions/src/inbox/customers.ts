@@ -75,7 +75,10 @@ export async function saveCustomer(
     }
     for (const { id: broughtId, customerId, channel, address, assigneeId } of brought) {
       conversations[broughtId] = { channel, address, assigneeId };
-      tx.update(customers.doc(customerId), { [`conversations.${broughtId}`]: FieldValue.delete() });
+      tx.update(customers.doc(customerId), {
+        [`conversations.${broughtId}`]: FieldValue.delete(),
+        conversationIds: FieldValue.arrayRemove(broughtId),
+      });
     }
     replaceCard(db, tx, old, next);
   });

@@ -1,4 +1,4 @@
-import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore, type Timestamp } from 'firebase-admin/firestore';
 import { EVERYONE, type ClientConversation } from '@schemas/conversation';
 import { FORMAT_VERSION } from '@schemas/document';
 import type { SystemEvent } from '@schemas/message';
@@ -37,6 +37,7 @@ export async function handOver(
   actor: Pick<User, 'id' | 'companyId'>,
   conversationId: string,
   decide: Decide,
+  now: Timestamp | FieldValue = FieldValue.serverTimestamp(),
 ): Promise<void> {
   const { companyId } = actor;
   const ref = collection(db, 'clientConversations').doc(conversationId);
@@ -53,10 +54,9 @@ export async function handOver(
     if (!move) return;
 
     const { type, to, note = '' } = move;
-    const { customerId } = conversation;
+    const { customerId, channel, address } = conversation;
     const assigneeId = to?.id ?? null;
     const event = { type, fromUserId: conversation.assigneeId, toUserId: assigneeId };
-    const now = FieldValue.serverTimestamp();
     const shared = { v: FORMAT_VERSION, companyId, conversationId } as const;
 
     tx.update(ref, {
@@ -67,8 +67,12 @@ export async function handOver(
       ...(!IN_PLACE.includes(type) && { lastMessageAt: now }),
       ...(type === 'closed' && { status: 'closed', unread: 0, unansweredAt: null }),
     });
-    const card = collection(db, 'customers').doc(customerId);
-    tx.update(card, `conversations.${conversationId}.assigneeId`, assigneeId);
+    tx.update(collection(db, 'customers').doc(customerId), `conversations.${conversationId}`, {
+      channel,
+      address,
+      assigneeId,
+      ...(type === 'taken-over' && { takenFromId: event.fromUserId }),
+    });
     tx.create(messageRef, {
       ...shared,
       kind: 'client',

@@ -1,7 +1,7 @@
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import type { Message } from '@schemas/message';
 import { all, collection, one } from '../core/documents';
-import { previewOf } from './preview';
+import { conversationPreview } from './preview';
 
 /** Enough to see past a run of out-of-office mail. */
 const LOOK_AHEAD = 20;
@@ -26,7 +26,7 @@ export async function noteReply(db: Firestore, reply: Message): Promise<void> {
 
     if (reply.sentAt >= previewAt) {
       tx.update(ref, {
-        preview: previewOf(reply),
+        preview: conversationPreview(reply),
         previewAt: Timestamp.fromMillis(reply.sentAt),
         lastMessageAt: Timestamp.fromMillis(Math.max(reply.sentAt, lastMessageAt)),
         unansweredAt: null,

@@ -7,7 +7,7 @@ import { collection, one } from '../core/documents';
 import { sha256 } from '../core/secrets';
 import { ownerRef, setOwner, type Contact } from './contacts';
 import { blankCustomer, readCustomer, writeCustomer, type CustomerFacts } from './customer-record';
-import { oneLine, previewOf } from './preview';
+import { conversationPreview } from './preview';
 
 /** Who is writing, as their channel knows them. */
 export type Identity = Pick<ClientConversation, 'companyId' | 'channel' | 'address'>;
@@ -58,6 +58,14 @@ export async function readThread(
   return { identity, conversationId, customerId, conversation, card };
 }
 
+/** One line, cut without splitting a character. */
+function asName(text: string): string {
+  return text
+    .replace(/\s+/g, ' ')
+    .slice(0, MAX_NAME_LENGTH)
+    .replace(/\p{Surrogate}$/u, '');
+}
+
 /** Puts a new conversation on its customer's card, making the card if need be. Gives the name. */
 function introduce(db: Firestore, tx: Transaction, thread: Thread, arrival: Arrival): string {
   const { companyId, channel, address } = thread.identity;
@@ -65,7 +73,7 @@ function introduce(db: Firestore, tx: Transaction, thread: Thread, arrival: Arri
   const claimed = emailSchema.safeParse(arrival.claimedEmail).data;
   const card = thread.card ?? {
     ...blankCustomer(thread.customerId, companyId),
-    name: oneLine(arrival.name.trim() || (emails[0] ?? ''), MAX_NAME_LENGTH),
+    name: asName(arrival.name.trim() || (emails[0] ?? '')),
     emails,
     claimedEmails: claimed ? [claimed] : [],
   };
@@ -87,7 +95,7 @@ export function receiveInThread(
   const { messageId, sentAt, maxReplyBytes } = arrival;
   const ref = collection(db, 'clientConversations').doc(thread.conversationId);
   const latest = {
-    preview: previewOf({ ...arrival, id: messageId, authorType: 'customer' }),
+    preview: conversationPreview({ ...arrival, id: messageId, authorType: 'customer' }),
     previewAt: sentAt,
     lastMessageAt: sentAt,
     unread: (conversation?.unread ?? 0) + 1,

@@ -1,5 +1,11 @@
 import type { Screens } from '@/navigation/routes';
+import type { Days } from '@/services/inbox/periods';
+import { AgentCallsScreen } from './agent-calls';
 
-export type SupervisorRoutes = Record<never, never>;
-export const supervisorScreens: Screens<SupervisorRoutes> = {};
-export const SupervisorTab = (): null => null;
+export { SupervisorTab } from './supervisor-tab';
+
+export type SupervisorRoutes = { AgentCalls: { agentId: string; days: Days } };
+
+export const supervisorScreens: Screens<SupervisorRoutes> = {
+  AgentCalls: { component: AgentCallsScreen },
+};

@@ -1,0 +1,56 @@
+import { expect, it, onTestFinished } from 'vitest';
+import { createStore } from 'zustand/vanilla';
+import { savePreferences } from '@/api-client/preferences';
+import { followLists } from '@/services/inbox/followed-lists';
+import { raiseInboxNotices } from '@/services/inbox/listener-notices';
+import { openSavedData } from '@/services/storage/saved-data';
+import { clientOf } from '../support/client';
+import { newCompany } from '../support/company';
+import { act, conversationOf, customerSays } from '../support/inbox';
+import { memoryStorage } from '../support/memory-storage';
+
+const PATIENTLY = { timeout: 20_000 };
+
+it('raises the same notices from listeners when there is no push gateway', async () => {
+  const company = await newCompany();
+  const { anna, boris, vera } = company.employees;
+  const maria = { address: 'maria', name: 'Maria' };
+  const { conversationId } = await conversationOf(boris, maria);
+  const account: any = {
+    ...(await clientOf(anna)),
+    userId: anna.id,
+    companyId: company.id,
+    saved: openSavedData(memoryStorage()),
+    settings: { store: createStore(() => ({ language: 'en' })) },
+    noteRefusal() {},
+    onClose: onTestFinished,
+  };
+  const lists = followLists(account);
+  const raised = [];
+  raiseInboxNotices(
+    account,
+    { raise: (_, { name }, { text }) => raised.push(`${name} | ${text}`) },
+    lists,
+  );
+  const hears = (notice) => expect.poll(() => raised.at(-1), PATIENTLY).toBe(notice);
+  for (const { store } of Object.values(lists)) {
+    await expect.poll(() => store.getState().source, PATIENTLY).toBe('server');
+  }
+
+  await customerSays(company, { name: 'Pavel' });
+  await hears('Pavel | Waiting for an agent: Hello');
+  await savePreferences(account.backend, {
+    id: anna.id,
+    companyId: company.id,
+    muteUnattended: true,
+  });
+  await expect.poll(() => lists.preferences.store.getState().items, PATIENTLY).toHaveLength(1);
+  await customerSays(company, { name: 'Muted' });
+  await act(boris, 'inbox.transfer', { conversationId, toUserId: anna.id, note: '' });
+  await hears('Maria | Transferred to you: Hello');
+  await customerSays(company, { ...maria, text: 'Still there?' });
+  await hears('Maria | Still there?');
+  await act(vera, 'supervisor.takeOver', { conversationId });
+  await hears('Maria | Your supervisor took over this conversation');
+  expect(raised).toHaveLength(4);
+});
