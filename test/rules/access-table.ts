@@ -40,7 +40,7 @@ interface Row {
 
 const readableBy = (callers) => ({ get: callers, list: callers });
 
-const message = (kind, conversationId, readers, writers): Row => ({
+const message = (kind, conversationId, readers, writers?): Row => ({
   collection: 'messages',
   kind: `in the ${conversationId} ${kind} conversation`,
   id: `in-${conversationId}`,
@@ -71,7 +71,18 @@ const conversation = (status, assigneeId, viewers, readers): Row => ({
   allowed: readableBy(readers),
 });
 
-const SERVER_ONLY = ['admins', 'companies', 'sipAccounts'];
+const SERVER_ONLY = [
+  'accountFollowUps',
+  'admins',
+  'auditLog',
+  'callLegs',
+  'companies',
+  'customerContacts',
+  'loginReservations',
+  'messageIndex',
+  'pbxCalls',
+  'sipAccounts',
+];
 
 export const ACCESS_TABLE: Row[] = [
   {
@@ -117,14 +128,22 @@ export const ACCESS_TABLE: Row[] = [
   {
     collection: 'transferEvents',
     id: 'one',
-    data: { ...base, conversationId: 'private' },
+    data: { ...base, conversationId: 'private', fromUserId: null },
     query: () => [where('conversationId', '==', 'private')],
     allowed: readableBy(['owner', 'supervisor']),
   },
+  {
+    collection: 'transferEvents',
+    kind: 'of a conversation that the owner lost',
+    id: 'lost',
+    data: { ...base, conversationId: 'lost', fromUserId: 'owner' },
+    query: () => [ours, where('fromUserId', '==', 'owner')],
+    allowed: readableBy(['owner']),
+  },
   message('team', 'direct', ['owner', 'colleague'], ['owner']),
   message('client', 'private', ['owner', 'supervisor'], ['owner']),
-  message('client', 'unattended', STAFF, []),
-  message('client', 'closed', STAFF, []),
+  message('client', 'unattended', STAFF),
+  message('client', 'closed', STAFF),
   {
     collection: 'devices',
     id: `owner_${'a'.repeat(20)}`,
