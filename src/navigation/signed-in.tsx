@@ -7,7 +7,7 @@ import { usePhone } from '@/hooks/use-services';
 import { useTheme } from '@/lib/theme';
 import { accountScreens, PermissionsSetup } from '@/screens/account';
 import { CallEffects, callScreens } from '@/screens/calls';
-import { ClientEffects, clientScreens } from '@/screens/clients';
+import { clientScreens } from '@/screens/clients';
 import { supervisorScreens } from '@/screens/supervisor';
 import { ChatEffects, teamScreens } from '@/screens/team';
 import { HomeTabs } from './home-tabs';
@@ -53,7 +53,6 @@ export function SignedIn(): ReactElement {
               {children}
               <CallEffects />
               <ChatEffects />
-              <ClientEffects />
             </>
           )}
         >
