@@ -9,10 +9,10 @@ export const IN_CALL_CASES: ContractCase[] = [
     title: 'either side can hold, and audio is back both ways after each resume',
     async run(harness) {
       const { phone, farEnd, id } = await conversation(harness);
-      await harness.engine.setHeld(id, true);
+      phone.ask(id, { type: 'hold', on: true });
       await phone.call({ id, held: true });
       await reaches(farEnd, 'held');
-      await harness.engine.setHeld(id, false);
+      phone.ask(id, { type: 'hold', on: false });
       await reaches(farEnd, 'connected');
       await hearEachOther(harness, farEnd);
 
@@ -28,9 +28,9 @@ export const IN_CALL_CASES: ContractCase[] = [
     title: 'of hold, resume and hold tapped in a row, the last one counts',
     async run(harness) {
       const { phone, farEnd, id } = await conversation(harness);
-      await Promise.all([true, false, true].map((held) => harness.engine.setHeld(id, held)));
+      for (const on of [true, false, true]) phone.ask(id, { type: 'hold', on });
       await reaches(farEnd, 'held');
-      await Promise.all([false, true, false].map((held) => harness.engine.setHeld(id, held)));
+      for (const on of [false, true, false]) phone.ask(id, { type: 'hold', on });
       await reaches(farEnd, 'connected');
       await hearEachOther(harness, farEnd);
       await phone.call({ id, held: false });
@@ -40,26 +40,26 @@ export const IN_CALL_CASES: ContractCase[] = [
     title: 'mute silences the microphone only, also across a hold',
     async run(harness) {
       const { phone, farEnd, id } = await conversation(harness);
-      await harness.engine.setMuted(id, true);
+      phone.ask(id, { type: 'mute', on: true });
       await phone.call({ id, muted: true });
       await until('silence at the far end', async () => !(await farEnd.hearsTone()));
 
-      await harness.engine.setHeld(id, true);
+      phone.ask(id, { type: 'hold', on: true });
       await reaches(farEnd, 'held');
-      await harness.engine.setHeld(id, false);
+      phone.ask(id, { type: 'hold', on: false });
       await reaches(farEnd, 'connected');
       await until('the far end to be heard', () => harness.hearsTone());
       assert.equal(await farEnd.hearsTone(), false);
 
-      await harness.engine.setMuted(id, false);
+      phone.ask(id, { type: 'mute', on: false });
       await hearEachOther(harness, farEnd);
     },
   },
   {
     title: 'quickly typed keypad digits reach the far end once each, in order',
     async run(harness) {
-      const { farEnd, id } = await conversation(harness);
-      for (const digit of '1104*#') await harness.engine.sendDigit(id, digit);
+      const { phone, farEnd, id } = await conversation(harness);
+      for (const digit of '1104*#') phone.ask(id, { type: 'digit', digit });
       await until('the last digit', async () => (await farEnd.digits()).endsWith('#'));
       assert.equal(await farEnd.digits(), '1104*#');
     },
@@ -70,12 +70,11 @@ export const IN_CALL_CASES: ContractCase[] = [
     async run(harness) {
       const { phone, farEnd, id } = await conversation(harness);
       const colleague = await harness.farEnd();
-      await harness.engine.transfer(id, '999');
-      await until('the transfer to fail', () => phone.eventsOf('transfer-failed')[0]);
-      await phone.call({ id, transferring: false, heldByRemote: false });
+      phone.ask(id, { type: 'transfer', number: '999' });
+      await phone.call({ id, transferFailed: true, transferring: false, heldByRemote: false });
       await hearEachOther(harness, farEnd);
 
-      await harness.engine.transfer(id, colleague.number);
+      phone.ask(id, { type: 'transfer', number: colleague.number });
       await reaches(colleague, 'ringing');
       await phone.call({ id, transferring: true });
       await colleague.answer();

@@ -1,4 +1,5 @@
 import { CALL_CASES } from './call-cases';
+import { DETACHED_CASES } from './detached-cases';
 import type { ContractCase } from './harness';
 import { IN_CALL_CASES } from './in-call-cases';
 import { LINE_CASES } from './line-cases';
@@ -10,4 +11,5 @@ export const CONTRACT_CASES: ContractCase[] = [
   ...CALL_CASES,
   ...IN_CALL_CASES,
   ...PUSH_CASES,
+  ...DETACHED_CASES,
 ];

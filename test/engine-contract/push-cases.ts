@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import type { ContractCase, FarEnd, Harness } from './harness';
 import { Phone, reaches } from './phone';
-import { announcedCall, hearEachOther, pair } from './steps';
+import { announcedCall, hearEachOther } from './steps';
 import { until } from './until';
 
 /** A call waits at the PBX, and its push has reached a phone that is not started yet. */
@@ -9,17 +9,13 @@ async function pushedCall(harness: Harness): Promise<{ phone: Phone; farEnd: Far
   const phone = new Phone(harness);
   const farEnd = await harness.farEnd();
   const id = await announcedCall(harness, farEnd);
-  await harness.engine.expectCall(id, farEnd.number);
+  phone.push('incoming', id, farEnd.number);
   await phone.call({ id, phase: 'expected', remoteNumber: farEnd.number });
   return { phone, farEnd, id };
 }
 
-async function assertOnlyCall(harness: Harness, callId: string): Promise<void> {
-  const { calls, journal } = await harness.engine.snapshot();
-  assert.deepEqual(
-    [...calls, ...journal].map(({ id }) => id),
-    [callId],
-  );
+function assertOnlyCall(phone: Phone, callId: string): void {
+  assert.deepEqual([...phone.liveCalls.map(({ id }) => id), ...phone.logged.keys()], [callId]);
 }
 
 export const PUSH_CASES: ContractCase[] = [
@@ -28,13 +24,13 @@ export const PUSH_CASES: ContractCase[] = [
     needs: 'parking',
     async run(harness) {
       const { phone, farEnd, id } = await pushedCall(harness);
-      await harness.engine.answer(id);
+      phone.answer(id);
       await phone.call({ id, phase: 'expected', answerWanted: true });
-      await phone.start();
+      phone.start();
 
       await phone.call({ id, phase: 'connected' });
       await hearEachOther(harness, farEnd);
-      await assertOnlyCall(harness, id);
+      assertOnlyCall(phone, id);
     },
   },
   {
@@ -42,15 +38,15 @@ export const PUSH_CASES: ContractCase[] = [
     needs: 'parking',
     async run(harness) {
       const { phone, farEnd, id } = await pushedCall(harness);
-      await phone.start();
+      phone.start();
       await phone.call({ id, phase: 'offered' });
-      await harness.engine.expectCall(id, farEnd.number);
-      await harness.engine.withdrawCall(id, 'answered-elsewhere');
+      phone.push('incoming', id, farEnd.number);
+      phone.push('answered-elsewhere', id, farEnd.number);
       await farEnd.hangUp();
       await phone.ended(id, 'remote-hung-up');
 
       await harness.engine.expectCall(id, farEnd.number);
-      await assertOnlyCall(harness, id);
+      assertOnlyCall(phone, id);
     },
   },
   {
@@ -58,25 +54,26 @@ export const PUSH_CASES: ContractCase[] = [
     needs: 'parking',
     async run(harness) {
       const { phone, farEnd, id } = await pushedCall(harness);
-      await harness.engine.hangUp(id);
-      await phone.start();
+      phone.hangUp(id);
+      phone.start();
 
       await reaches(farEnd, 'idle');
       await phone.ended(id, 'declined');
-      await assertOnlyCall(harness, id);
+      assertOnlyCall(phone, id);
     },
   },
   {
     title: 'a pushed call ends on a notice from the server, or when its INVITE never comes',
     async run(harness) {
-      const { engine } = harness;
       const phone = await Phone.registered(harness, { inviteTimeoutMs: 1500 });
-      await Promise.all([
-        engine.expectCall('taken', '102'),
-        engine.withdrawCall('taken', 'answered-elsewhere'),
-        engine.expectCall('dead', '102'),
-        engine.answer('dead'),
-      ]);
+      phone.push('incoming', 'taken', '102');
+      phone.push('answered-elsewhere', 'taken', '102');
+      phone.push('incoming', 'given-up', '102');
+      phone.push('ended', 'given-up', '102');
+      phone.push('incoming', 'dead', '102');
+      await harness.engine.answer('dead');
+
+      await phone.ended('given-up', 'remote-hung-up');
       await phone.ended('taken', 'answered-elsewhere');
       assert.equal((await phone.ended('dead', 'no-answer')).connectedAt, null);
     },
@@ -84,10 +81,10 @@ export const PUSH_CASES: ContractCase[] = [
   {
     title: 'every call push registers afresh',
     async run(harness) {
-      const { engine, pbx } = harness;
-      await Phone.registered(harness);
+      const { pbx } = harness;
+      const phone = await Phone.registered(harness);
       const registrations = await until('the first registration', () => pbx.registrations());
-      await engine.expectCall('pushed', '102');
+      phone.push('incoming', 'pushed', '102');
       await until('a new registration', async () => (await pbx.registrations()) > registrations);
     },
   },

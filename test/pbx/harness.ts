@@ -1,6 +1,6 @@
 import type { ContractCase, Harness } from '../engine-contract/harness';
 import { HostedEngine } from './hosted-engine';
-import { accountOf, PHONE_EXTENSION, type Kamailio } from './lab/kamailio';
+import type { Kamailio } from './lab/kamailio';
 import { PHONE_PLACE, type Lab } from './lab/lab';
 import { LINPHONEC } from './lab/peer-kinds';
 
@@ -19,7 +19,7 @@ export function labHarness(lab: Lab, host: string[]): LabHarness {
     lab,
     hosted,
     engine: hosted.engine,
-    account: accountOf(PHONE_EXTENSION),
+    account: hosted.account,
     pbx: lab.pbx,
     farEnd: () => lab.peer(LINPHONEC),
     hearsTone: () => hosted.hearsTone(),

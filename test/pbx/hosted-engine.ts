@@ -1,8 +1,10 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import type { EngineEvent, SipEngine } from '@/platform/sip-engine';
+import type { SipAccount } from '@schemas/sip-account';
 import { fixture } from './lab/fixtures';
 import { hearsOtherTone } from './lab/hearing';
+import { accountOf } from './lab/kamailio';
 import type { Network } from './lab/network';
 import type { PeerPlace } from './lab/peer';
 import type { Program } from './lab/program';
@@ -13,6 +15,7 @@ type Message = Reply | { event: EngineEvent };
 /** A native engine in a process of its own, reached through lines of JSON. */
 export class HostedEngine {
   readonly engine: SipEngine;
+  readonly account: SipAccount;
   program: Program;
   /** Its home: everything that it writes is here. */
   readonly folder: string;
@@ -23,11 +26,12 @@ export class HostedEngine {
   /** `host` is the command line of the Kotlin or the Swift host. */
   constructor(
     private readonly network: Network,
-    private readonly host: string[],
+    readonly host: string[],
     private readonly place: PeerPlace,
   ) {
     this.folder = path.join(network.folder, `${place.extension}-engine`);
     mkdirSync(this.folder);
+    this.account = accountOf(place.extension);
     this.program = this.launch();
     const command =
       <Result>(name: keyof SipEngine) =>
@@ -90,7 +94,8 @@ export class HostedEngine {
         if (text.startsWith('{')) this.receive(JSON.parse(text) as Message);
       })
       .on('exit', () => {
-        this.waiting.forEach((settle, id) => settle({ id, error: 'the engine has ended' }));
+        const error = `the engine has ended with ${this.program.outcome}`;
+        this.waiting.forEach((settle, id) => settle({ id, error }));
       });
   }
 

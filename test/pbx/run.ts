@@ -4,6 +4,7 @@ import { describe, it } from 'node:test';
 import { CONTRACT_CASES } from '../engine-contract';
 import { NETWORK_CASES } from './cases/network-cases';
 import { PBX_CASES } from './cases/pbx-cases';
+import { REFERRAL_CASES } from './cases/referral-cases';
 import { SECURITY_CASES } from './cases/security-cases';
 import { SHADE_CASES } from './cases/shade-cases';
 import { TRUNK_CASES } from './cases/trunk-cases';
@@ -16,6 +17,7 @@ import { CALL_KIT_CASES } from './swift/call-kit-cases';
 
 const CASES = [
   ...NETWORK_CASES,
+  ...REFERRAL_CASES,
   ...CONTRACT_CASES,
   ...PBX_CASES,
   ...TRUNK_CASES,
@@ -42,6 +44,8 @@ async function main(name = 'kotlin', filter = ''): Promise<void> {
       );
     }
   });
+  // Timers of the app's services would keep the process alive.
+  setTimeout(() => process.exit(), 2000).unref();
 }
 
 void main(...process.argv.slice(2));

@@ -4,9 +4,11 @@ import { announcedCall, conversation, hearEachOther, pair } from '../../engine-c
 import { until } from '../../engine-contract/until';
 import type { LabCase, LabHarness } from '../harness';
 
-async function roam({ lab, engine }: LabHarness): Promise<void> {
+/** Returns once the engine has begun to register from the new address. */
+async function roam({ lab, engine }: LabHarness, phone: Phone): Promise<void> {
   lab.network.changePhoneAddress();
-  await engine.networkChanged(true);
+  phone.changeNetwork();
+  await engine.snapshot();
 }
 
 export const NETWORK_CASES: LabCase[] = [
@@ -14,7 +16,7 @@ export const NETWORK_CASES: LabCase[] = [
     title: 'a call survives a change of address, and the far end can still hang up',
     async run(harness) {
       const { phone, farEnd, id } = await conversation(harness);
-      await roam(harness);
+      await roam(harness, phone);
       await until('"Reconnecting"', () => phone.history(id).some((call) => call.reconnecting));
       await phone.call({ id, reconnecting: false });
       await hearEachOther(harness, farEnd);
@@ -27,12 +29,12 @@ export const NETWORK_CASES: LabCase[] = [
     async run(harness) {
       const { phone, farEnd, id } = await conversation(harness);
       for (let change = 0; change < 3; change++) {
-        await roam(harness);
+        await roam(harness, phone);
         await phone.line('registered');
       }
       await phone.call({ id, reconnecting: false });
       await hearEachOther(harness, farEnd);
-      await harness.engine.setHeld(id, true);
+      phone.ask(id, { type: 'hold', on: true });
       await reaches(farEnd, 'held');
     },
   },
@@ -40,14 +42,14 @@ export const NETWORK_CASES: LabCase[] = [
     title: 'a held call stays held through a change of address, and resumes',
     async run(harness) {
       const { phone, farEnd, id } = await conversation(harness);
-      await harness.engine.setHeld(id, true);
+      phone.ask(id, { type: 'hold', on: true });
       await reaches(farEnd, 'held');
       await until('the hold to be in force', async () => !(await harness.hearsTone()));
-      await roam(harness);
+      await roam(harness, phone);
       await phone.call({ id, held: true, reconnecting: false });
       await reaches(farEnd, 'held');
 
-      await harness.engine.setHeld(id, false);
+      phone.ask(id, { type: 'hold', on: false });
       await reaches(farEnd, 'connected');
       await hearEachOther(harness, farEnd);
     },
@@ -57,9 +59,36 @@ export const NETWORK_CASES: LabCase[] = [
     async run(harness) {
       const { phone, farEnd } = await pair(harness);
       const id = await phone.rungBy(farEnd);
-      await roam(harness);
-      await harness.engine.answer(id);
+      await roam(harness, phone);
+      phone.answer(id);
       await phone.call({ id, phase: 'connected' });
+      await hearEachOther(harness, farEnd);
+    },
+  },
+  {
+    title: 'an outgoing call that is still ringing survives a change of address',
+    async run(harness) {
+      const { phone, farEnd } = await pair(harness);
+      const id = phone.dial(farEnd.number);
+      await phone.call({ id, phase: 'ringback' });
+      const since = performance.now();
+      await roam(harness, phone);
+      await until('the call to be offered again', () => harness.pbx.logged('ringing', since)[0]);
+      await reaches(farEnd, 'ringing');
+      await farEnd.answer();
+      await phone.call({ id, phase: 'connected' });
+      await hearEachOther(harness, farEnd);
+    },
+  },
+  {
+    title: 'a hold asked for over a dead connection takes effect once the line is back',
+    async run(harness) {
+      const { phone, farEnd, id } = await conversation(harness, { probeTimeoutMs: 1000 });
+      await harness.pbx.silenceConnection();
+      phone.ask(id, { type: 'hold', on: true });
+      await reaches(farEnd, 'held');
+      phone.ask(id, { type: 'hold', on: false });
+      await reaches(farEnd, 'connected');
       await hearEachOther(harness, farEnd);
     },
   },
@@ -103,7 +132,7 @@ export const NETWORK_CASES: LabCase[] = [
     async run(harness) {
       const phone = await Phone.registered(harness, { attemptTimeoutMs: 2000 });
       harness.lab.network.drop('iifname eth0');
-      await roam(harness);
+      await roam(harness, phone);
       await phone.line('failed', 'unreachable');
       harness.lab.network.heal();
       await phone.line('registered');
@@ -115,8 +144,9 @@ export const NETWORK_CASES: LabCase[] = [
       const { phone, farEnd } = await pair(harness, { probeTimeoutMs: 500 });
       await harness.pbx.silenceConnection();
       const id = await announcedCall(harness, farEnd);
-      await harness.engine.expectCall(id, farEnd.number);
-      await harness.engine.answer(id);
+      phone.push('incoming', id, farEnd.number);
+      await phone.call({ id });
+      phone.answer(id);
       await phone.call({ id, phase: 'connected' });
       await hearEachOther(harness, farEnd);
     },

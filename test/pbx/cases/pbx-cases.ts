@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { pbxEventSchema } from '@schemas/pbx-event';
 import { Phone, reaches } from '../../engine-contract/phone';
 import { announcedCall, hearEachOther, pair } from '../../engine-contract/steps';
 import { until } from '../../engine-contract/until';
@@ -8,7 +9,9 @@ import { BARESIP } from '../lab/peer-kinds';
 
 async function assertNotices({ pbx }: LabHarness, id: string, events: string[]): Promise<void> {
   const posted = async (): Promise<string[]> =>
-    (await pbx.notices()).flatMap(({ callId, event }) => (callId === id ? event : []));
+    (await pbx.notices())
+      .map((notice) => pbxEventSchema.parse(notice))
+      .flatMap(({ callId, event }) => (callId === id ? event : []));
   await until('the last notice', async () => (await posted()).includes('ended'));
   assert.deepEqual(await posted(), events);
 }
@@ -22,15 +25,15 @@ export const PBX_CASES: LabCase[] = [
         harness.lab.peer(BARESIP),
       ]);
       const incoming = await phone.rungBy(farEnd);
-      await harness.engine.answer(incoming);
+      phone.answer(incoming);
       await hearEachOther(harness, farEnd);
-      await harness.engine.hangUp(incoming);
+      phone.hangUp(incoming);
       await reaches(farEnd, 'idle');
       await assertNotices(harness, incoming, ['incoming', 'answered', 'ended']);
 
       const outgoing = await phone.talkTo(farEnd);
       await hearEachOther(harness, farEnd);
-      await harness.engine.sendDigit(outgoing, '7');
+      phone.ask(outgoing, { type: 'digit', digit: '7' });
       assert.equal(await until('the digit', () => farEnd.digits()), '7');
     },
   },
@@ -75,8 +78,7 @@ export const PBX_CASES: LabCase[] = [
         'the PBX to let go',
         () => harness.pbx.logged(`unregistered ${PHONE_EXTENSION}`)[0],
       );
-      await phone.start();
-      await phone.line('registered');
+      phone.start();
       await phone.rungBy(farEnd);
     },
   },
@@ -85,12 +87,15 @@ export const PBX_CASES: LabCase[] = [
     async run(harness) {
       const { engine, hosted } = harness;
       const { phone, farEnd } = await pair(harness);
-      const forgotten = await phone.ended(await phone.dial('999'), 'not-found');
-      await engine.expectCall('an id, with\nodd characters', 'Аноним %');
-      await engine.hangUp('an id, with\nodd characters');
-      const kept = await phone.ended('an id, with\nodd characters', 'declined');
+      await phone.ended(phone.dial('999'), 'not-found');
       const cutOff = await phone.call({ id: await phone.talkTo(farEnd) });
-      await engine.forget([forgotten.id]);
+      await phone.detach();
+      for (const id of ['forgotten', 'an id, with\nodd characters']) {
+        await engine.expectCall(id, 'Аноним %');
+        await engine.hangUp(id);
+      }
+      const kept = phone.eventsOf('ended').at(-1)?.call;
+      await engine.forget(['forgotten']);
       await hosted.relaunch();
 
       const [first, second, ...rest] = (await engine.snapshot()).journal;

@@ -5,7 +5,7 @@ import { Phone } from '../../engine-contract/phone';
 import { hearEachOther, pair } from '../../engine-contract/steps';
 import { until } from '../../engine-contract/until';
 import type { LabCase } from '../harness';
-import { OUTSIDE_NUMBER, request, response, runTrunk } from '../lab/trunk';
+import { OUTSIDE_NUMBER, receive, request, respond, response, runTrunk } from '../lab/trunk';
 
 export const SECURITY_CASES: LabCase[] = [
   ...(['wrong-authority', 'wrong-host'] as const).map((certificate): LabCase => ({
@@ -15,7 +15,7 @@ export const SECURITY_CASES: LabCase[] = [
       await pbx.stop();
       await pbx.start({ certificate });
       const phone = new Phone(harness);
-      await phone.start();
+      phone.start();
       await phone.line('failed', 'certificate');
       assert.equal(await pbx.registrations(), 0);
 
@@ -27,9 +27,9 @@ export const SECURITY_CASES: LabCase[] = [
     title: "the company's own authority is trusted only while it is set",
     async run(harness) {
       const phone = await Phone.registered(harness);
-      await phone.start({}, { caCertificate: null });
+      phone.start({ caCertificate: null });
       await phone.line('failed', 'certificate');
-      await phone.start();
+      phone.start();
       await phone.line('registered');
     },
   },
@@ -38,10 +38,10 @@ export const SECURITY_CASES: LabCase[] = [
     async run(harness) {
       const { server, port } = harness.account;
       const phone = new Phone(harness);
-      await phone.start({}, { server: 'not a host' });
+      phone.start({ server: 'not a host' });
       await phone.line('failed', 'not-configured');
 
-      await phone.start({}, { port: port + 1, outboundProxy: `${server}:${port}` });
+      phone.start({ port: port + 1, outboundProxy: `${server}:${port}` });
       await phone.line('registered');
       await phone.talkTo(await harness.farEnd());
     },
@@ -62,10 +62,24 @@ export const SECURITY_CASES: LabCase[] = [
     },
   },
   {
+    title: 'an answer without SRTP is hung up on, and logged as not encrypted',
+    async run(harness) {
+      await harness.pbx.stop();
+      await harness.pbx.start({ withoutRelay: true });
+      const phone = await Phone.registered(harness);
+      const trunkPassed = await runTrunk(harness.lab.network, [
+        ...[receive('INVITE', 'RTP/SAVP'), respond('INVITE', 200)],
+        ...[receive('BYE'), respond('BYE', 200)],
+      ]);
+      await phone.ended(phone.dial(OUTSIDE_NUMBER), 'not-encrypted');
+      await trunkPassed();
+    },
+  },
+  {
     title: 'a call keyed by DTLS has audio both ways',
     async run(harness) {
       const phone = new Phone(harness);
-      await phone.start({}, { mediaEncryption: 'dtls' });
+      phone.start({ mediaEncryption: 'dtls' });
       await phone.line('registered');
       const farEnd = await harness.farEnd();
       await phone.talkTo(farEnd);
@@ -73,11 +87,25 @@ export const SECURITY_CASES: LabCase[] = [
     },
   },
   {
+    title: 'the engine listens on no port, so only the PBX can reach it',
+    async run(harness) {
+      await Phone.registered(harness);
+      const sockets = ['tcp', 'tcp6', 'udp', 'udp6'].flatMap((table) =>
+        readFileSync(`/proc/${harness.hosted.program.pid}/net/${table}`, 'utf8')
+          .trim()
+          .split('\n')
+          .slice(1),
+      );
+      const withoutPeer = sockets.filter((socket) => / 0+:0000 /.test(socket));
+      assert.deepEqual([sockets.length > 0, withoutPeer], [true, []]);
+    },
+  },
+  {
     title: 'the password is in none of the files and logs that the engine writes',
     async run(harness) {
       const { phone, farEnd } = await pair(harness);
       const id = await phone.talkTo(farEnd);
-      await harness.engine.hangUp(id);
+      phone.hangUp(id);
       await phone.ended(id, 'hung-up');
       await harness.hosted.relaunch();
 

@@ -15,8 +15,9 @@ export const SHADE_CASES: LabCase[] = [
         until(`the shade to show ${JSON.stringify(cards)}`, async () =>
           isDeepStrictEqual(await hosted.request('shadeButtons'), cards),
         );
-      const { farEnd } = await pair(harness);
+      const { phone, farEnd } = await pair(harness);
       const second = await harness.farEnd();
+      await phone.detach();
 
       await farEnd.call(harness.account.username);
       await shows(['decline', 'answer']);

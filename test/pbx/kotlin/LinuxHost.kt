@@ -15,7 +15,9 @@ class LinuxHost(override val journalFile: File, private val microphone: String, 
     EngineHost {
     private val thread = Executors.newSingleThreadScheduledExecutor()
     private val delayed = HashMap<Runnable, Future<*>>()
-    private lateinit var digitFallback: DigitFallback
+
+    // Held, because the library keeps only weak references to them.
+    private lateinit var listeners: List<CoreListenerStub>
 
     override val context: Any? = null
 
@@ -32,9 +34,18 @@ class LinuxHost(override val journalFile: File, private val microphone: String, 
 
     override fun prepare(core: Core) {
         core.useFiles = true
-        core.playFile = microphone
+        core.playFile = null
         core.recordFile = speaker
-        digitFallback = DigitFallback(core.useInfoForDtmf).also(core::addListener)
+        listeners = listOf(Microphone(microphone), DigitFallback(core.useInfoForDtmf)).onEach(core::addListener)
+    }
+}
+
+/** Only a file that is set on a running stream takes the microphone's place. An earlier one bypasses mute. */
+private class Microphone(private val file: String) : CoreListenerStub() {
+    override fun onCallStateChanged(core: Core, call: Call, state: Call.State?, message: String) {
+        if (state != Call.State.StreamsRunning) return
+        core.playFile = file
+        core.playFile = null
     }
 }
 

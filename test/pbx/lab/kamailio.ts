@@ -18,6 +18,8 @@ export interface PbxOptions {
   certificate?: 'trusted' | 'wrong-authority' | 'wrong-host';
   /** rtpengine's flags for offers to phones, in place of the example's. */
   phoneMedia?: string;
+  /** Stops rtpengine for good, so that offers and answers pass unchanged. */
+  withoutRelay?: boolean;
 }
 
 export function accountOf(extension: string): SipAccount {
@@ -55,6 +57,7 @@ tcp_children=1
 
 /** The example PBX of the docs, with rtpengine and a receiver for its webhook. */
 export class Kamailio implements Pbx {
+  private readonly relay: Program;
   private readonly webhook: Program;
   /** One for each start. */
   private readonly runs: Program[] = [];
@@ -62,7 +65,7 @@ export class Kamailio implements Pbx {
   constructor(private readonly network: Network) {
     const relay = `rtpengine --config-file=none --table=-1 --foreground --log-stderr --log-level=4
       --num-threads=2 --interface=${PBX_ADDRESS} --listen-ng=127.0.0.1:2223 --delete-delay=0`;
-    network.run('pbx', 'rtpengine', relay.split(/\s+/));
+    this.relay = network.run('pbx', 'rtpengine', relay.split(/\s+/));
     const receiver = [fixture('webhook-receiver.mjs'), WEBHOOK.port, WEBHOOK.secret];
     this.webhook = network.run('pbx', 'webhook', [process.execPath, ...receiver]);
 
@@ -79,6 +82,7 @@ export class Kamailio implements Pbx {
   async start(options: PbxOptions = {}): Promise<void> {
     await this.webhook.printed(/^listening/);
     await until('rtpengine to listen', () => this.network.listens('udp', 2223));
+    if (options.withoutRelay) this.relay.kill();
     writeFileSync(this.file('site.cfg'), siteSettings(options));
     const command = ['kamailio', '-DD', '-E', '-f', this.file('kamailio.cfg'), '-Y', this.file('')];
     this.runs.push(this.network.run('pbx', 'kamailio', command));

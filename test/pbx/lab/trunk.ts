@@ -20,31 +20,35 @@ s=-
 c=IN IP4 [media_ip]
 t=0 0
 m=audio [media_port] RTP/AVP 0`;
+const RECORD_ROUTE = `Record-Route: <sip:${PBX_ADDRESS};r2=on;lr>
+Record-Route: <sip:${PBX_ADDRESS}:5061;transport=tls;r2=on;lr>`;
 const CONTACT = 'Contact: <sip:trunk@[local_ip]:[local_port]>';
 
 function send(...lines: string[]): string {
   return `<send><![CDATA[\n${lines.filter(Boolean).join('\n')}\n]]></send>`;
 }
 
-/** Waits for a request that contains `text`, and keeps its headers for a later `respond`. */
+/** Waits for a request that contains `text`, and keeps its Via and CSeq for a later `respond`. */
 export function receive(method: string, text = method): string {
-  const pattern = [...text].map((character) => `[${character}]`).join('');
-  const kept = ['Via', 'CSeq', 'Record-Route'].map(
-    (header) => `<assignstr assign_to="${method}-${header}" value="[last_${header}:]"/>`,
+  const kept = {
+    text: [...text].map((character) => `[${character}]`).join(''),
+    [`${method}via`]: 'Via:[^[:cntrl:]]*([[:cntrl:]]+Via:[^[:cntrl:]]*)*',
+    [`${method}cseq`]: 'CSeq:[^[:cntrl:]]*',
+  };
+  const checks = Object.entries(kept).map(
+    ([name, pattern]) =>
+      `<ereg regexp="${pattern}" search_in="msg" check_it="true" assign_to="${name}"/>`,
   );
-  return `<recv request="${method}"><action>${kept.join('')}
-    <ereg regexp="${pattern}" search_in="msg" check_it="true" assign_to="found"/></action></recv>
-    <Reference variables="found,${method}-Via,${method}-CSeq,${method}-Record-Route"/>`;
+  return `<recv request="${method}"><action>${checks.join('')}</action></recv>
+    <Reference variables="${Object.keys(kept).join()}"/>`;
 }
 
 export function respond(method: string, status: number): string {
-  const isInvite = method === 'INVITE';
   return send(
     `SIP/2.0 ${status} Scripted`,
-    `[$${method}-Via]\n[$${method}-CSeq]\n[last_From:]\n[last_Call-ID:]`,
+    `[$${method}via]\n[$${method}cseq]\n[last_From:]\n[last_Call-ID:]\n${RECORD_ROUTE}`,
     `To: <sip:${OUTSIDE_NUMBER}@${PBX_ADDRESS}>;tag=trunk\n${CONTACT}`,
-    isInvite ? `[$${method}-Record-Route]` : '',
-    isInvite && [183, 200].includes(status) ? SDP : NO_BODY,
+    method === 'INVITE' && [183, 200].includes(status) ? SDP : NO_BODY,
   );
 }
 
@@ -70,6 +74,14 @@ export function response(status: number, optional = false): string {
   return `<recv response="${status}" optional="${optional}"/>`;
 }
 
+/** Calls the phone, which must reply 180 and nothing else, and then gives up. */
+export function cancelledCall(reasonHeader?: string): string[] {
+  return [
+    ...[request('INVITE'), response(100, true), response(180)],
+    ...[request('CANCEL', reasonHeader), response(200), response(487), request('ACK')],
+  ];
+}
+
 /** Starts a script. The function that it returns waits for the script to pass. */
 export async function runTrunk(network: Network, steps: string[]): Promise<() => Promise<void>> {
   const script = path.join(network.folder, 'trunk.xml');
@@ -77,7 +89,7 @@ export async function runTrunk(network: Network, steps: string[]): Promise<() =>
     script,
     `<?xml version="1.0"?>\n<scenario name="trunk">\n${steps.join('\n')}\n</scenario>`,
   );
-  const options = `${PBX_ADDRESS}:5060 -i ${PBX_ADDRESS} -p ${TRUNK_PORT} -m 1 -nostdin -timeout 60`;
+  const options = `${PBX_ADDRESS}:5060 -i ${PBX_ADDRESS} -p ${TRUNK_PORT} -m 1 -nostdin -trace_msg -timeout 60`;
   const sipp = network.run('pbx', 'sipp', ['sipp', ...options.split(' '), '-sf', script]);
   await until('SIPp to start', () => sipp.outcome !== null || network.listens('udp', TRUNK_PORT));
   return async () => {
