@@ -36,7 +36,7 @@ async function receive(request: Request, file: string): Promise<void> {
 }
 
 /** A small object store over a folder. It serves signed links only. */
-export function createMediaServer(root: string): Server {
+function createMediaServer(root: string): Server {
   const app = express().use(async (request, response) => {
     const answer = (status: number): void => void response.sendStatus(status);
     response.set(CORS);
@@ -46,6 +46,7 @@ export function createMediaServer(root: string): Server {
     const file = path.join(root, permit.key);
 
     if (request.method === 'GET') {
+      response.type(path.extname(permit.detail));
       return response.download(permit.key, permit.detail, { root }, (error) => {
         if (error && !response.headersSent) answer(404);
       });
