@@ -33,7 +33,7 @@ export interface ChatScript {
 }
 
 /** The emulator starts a process for each trigger that overlaps another, so each is waited for. */
-function counted({ db }: Server, messageId: string): Promise<void> {
+export function counted({ db }: Server, messageId: string): Promise<void> {
   let stop = (): void => undefined;
   const indexed = new Promise<void>((resolve, reject) => {
     const entry = messageIndex(db).doc(messageId);
@@ -50,7 +50,13 @@ export async function say(
   replyToId: string | null = null,
 ): Promise<string> {
   const { id: authorId, companyId } = from;
-  const origin = { companyId, conversationId, kind: 'team', authorId, authorType: 'employee' } as const;
+  const origin = {
+    companyId,
+    conversationId,
+    kind: 'team',
+    authorId,
+    authorType: 'employee',
+  } as const;
   const attachments: Attachment[] = [];
   if (file && server.media) {
     const [id, bytes] = [randomUUID(), Buffer.from(file.content)];
@@ -71,7 +77,8 @@ export async function say(
   });
   await counted(server, messageId);
   for (const [emoji, ...users] of reactions) {
-    for (const user of users) await chatHandlers['chat.react'](server, user, { messageId, emoji, on: true });
+    for (const user of users)
+      await chatHandlers['chat.react'](server, user, { messageId, emoji, on: true });
   }
   return messageId;
 }
@@ -82,7 +89,11 @@ export async function playChat(server: Server, script: ChatScript): Promise<stri
   const [creator, ...others] = members;
   const memberIds = others.map(({ id }) => id);
   const { chatId } = name
-    ? await chatHandlers['chat.createGroup'](server, creator, { requestId: randomUUID(), name, memberIds })
+    ? await chatHandlers['chat.createGroup'](server, creator, {
+        requestId: randomUUID(),
+        name,
+        memberIds,
+      })
     : await chatHandlers['chat.openDirect'](server, creator, { userId: others[0].id });
 
   const said: (Line & { id: string; at: number })[] = [];

@@ -22,7 +22,11 @@ export function testMediaContract({ server, phone, writeLocal, readLocal }: Medi
   beforeEach(() => void (folder = `contract-${randomUUID()}`));
   afterEach(() => Promise.all([server().delete(folder), phone().clear()]));
 
-  async function upload(id: string, bytes: Buffer, { granted = bytes.length, ...options }: any = {}) {
+  async function upload(
+    id: string,
+    bytes: Buffer,
+    { granted = bytes.length, ...options }: any = {},
+  ) {
     const grant = await server().grantUpload(`${folder}/${id}`, granted);
     const file = { id, name, sizeBytes: bytes.length, uri: await writeLocal(bytes) };
     const { signal } = new AbortController();
@@ -30,7 +34,8 @@ export function testMediaContract({ server, phone, writeLocal, readLocal }: Medi
   }
 
   const linkTo = (id: string) => () => server().readLink(`${folder}/${id}`, name);
-  const get = (id: string, link = linkTo(id), messageId = 'm1') => phone().get(id, { messageId, name, link });
+  const get = (id: string, link = linkTo(id), messageId = 'm1') =>
+    phone().get(id, { messageId, name, link });
 
   test('49 MB arrives whole, with progress, at the server and at another phone', async () => {
     const [bytes, progress] = [randomBytes(49 * 1024 * 1024), []];
@@ -60,7 +65,11 @@ export function testMediaContract({ server, phone, writeLocal, readLocal }: Medi
     await server().put(`${folder}/other`, Buffer.from('other'));
     const link = await linkTo('mine')();
     const { uploadUrl } = await server().grantUpload(`${folder}/mine`, 1);
-    const works = (address, init = {}) => fetch(address, init).then(({ ok }) => ok, () => false);
+    const works = (address, init = {}) =>
+      fetch(address, init).then(
+        ({ ok }) => ok,
+        () => false,
+      );
 
     expect(await works(url)).toBe(false);
     expect(await works(uploadUrl)).toBe(false);

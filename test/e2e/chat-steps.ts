@@ -11,7 +11,10 @@ export function chatSteps(page: Page, t: Translate = createI18n('en').t as any) 
   const composer = page.getByRole('textbox', { name: t('chat:composer.label'), exact: true });
   /** A reply repeats what it answers, so this is the oldest bubble that holds the text. */
   const bubble = (text: string) => page.getByRole('article').filter({ hasText: text }).last();
-  const openMenu = (text: string) => bubble(text).getByText(/^\d+:\d\d/).click();
+  const openMenu = (text: string) =>
+    bubble(text)
+      .getByText(/^\d+:\d\d/)
+      .click();
   const row = (title: string) => page.getByRole('button', { name: new RegExp(`^${title}`) });
 
   return {
@@ -31,7 +34,10 @@ export function chatSteps(page: Page, t: Translate = createI18n('en').t as any) 
     },
     async attach(type: 'image' | 'video' | 'file', file: FileToPick) {
       await press('chat:composer.attach');
-      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(`chat:files.${type}`)]);
+      const [chooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        press(`chat:files.${type}`),
+      ]);
       await chooser.setFiles(file);
     },
     async selectToQuote(text: string, part: string) {
@@ -45,7 +51,9 @@ export function chatSteps(page: Page, t: Translate = createI18n('en').t as any) 
       }, part);
     },
     expectState: (text: string, state: 'pending' | 'sent' | 'read' | 'failed') =>
-      expect(bubble(text).getByRole('img', { name: t(`chat:state.${state}`), exact: true })).toBeVisible(),
+      expect(
+        bubble(text).getByRole('img', { name: t(`chat:state.${state}`), exact: true }),
+      ).toBeVisible(),
   };
 }
 

@@ -1,19 +1,27 @@
 import { randomBytes } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { playChat, say } from '../../dev/seed/chat-script';
+import { playChat } from '../../dev/seed/chat-script';
 import { KITCHEN_DRAWING } from '../../dev/seed/kitchen-drawing';
 import { urlOf } from '../../dev/stack/addresses';
+import { clientOf } from '../support/client';
 import { testServer } from '../support/company';
 import { testPorts } from '../support/stack';
 import { chatSteps, recordVideo } from './chat-steps';
 import { button, expect, openTab, signIn, test } from './fixtures';
 
 const MB = 1024 * 1024;
-const photo = { name: 'kitchen.svg', mimeType: 'image/svg+xml', buffer: Buffer.from(KITCHEN_DRAWING) };
+const photo = {
+  name: 'kitchen.svg',
+  mimeType: 'image/svg+xml',
+  buffer: Buffer.from(KITCHEN_DRAWING),
+};
 
 async function textsIn(chatId: string) {
-  const { docs } = await testServer().db.collection('messages').where('conversationId', '==', chatId).get();
+  const { docs } = await testServer()
+    .db.collection('messages')
+    .where('conversationId', '==', chatId)
+    .get();
   return docs.sort((a, b) => a.get('sentAt') - b.get('sentAt')).map((doc) => doc.get('text'));
 }
 
@@ -21,16 +29,24 @@ async function textsIn(chatId: string) {
 async function restart(page: Page, airplane: boolean) {
   await page.evaluate((airplane) => {
     const handset = JSON.parse(localStorage['handset:main']);
-    localStorage['handset:main'] = JSON.stringify({ ...handset, state: { ...handset.state, airplane } });
+    localStorage['handset:main'] = JSON.stringify({
+      ...handset,
+      state: { ...handset.state, airplane },
+    });
   }, airplane);
   await page.goto('about:blank');
   await page.context().setOffline(false);
   await page.goto(urlOf(testPorts().app));
 }
 
-test('acceptance 10: Create stays disabled until a second member is picked', async ({ company, openPhone }) => {
+test('acceptance 10: Create stays disabled until a second member is picked', async ({
+  company,
+  openPhone,
+}) => {
   const { anna: annaLogin, boris: borisLogin } = company.employees;
-  const [anna, boris] = (await Promise.all([openPhone(annaLogin), openPhone(borisLogin)])).map((page) => chatSteps(page));
+  const [anna, boris] = (await Promise.all([openPhone(annaLogin), openPhone(borisLogin)])).map(
+    (page) => chatSteps(page),
+  );
   const { page } = anna;
   await openTab(page, 'Team');
   await expect(page.getByText('No chats — start one')).toBeVisible();
@@ -66,7 +82,9 @@ test('acceptance 10: Create stays disabled until a second member is picked', asy
     await expect(boris.page.getByText('You are no longer in this chat')).toBeVisible();
     await expect(boris.page.getByText('Half a thought')).toBeVisible();
     await expect(boris.bubble('For members only')).toBeHidden();
-    await expect.poll(() => boris.page.evaluate('JSON.stringify(localStorage)')).not.toContain('For members only');
+    await expect
+      .poll(() => boris.page.evaluate('JSON.stringify(localStorage)'))
+      .not.toContain('For members only');
   });
 
   await button(page, 'Leave group').click();
@@ -74,9 +92,15 @@ test('acceptance 10: Create stays disabled until a second member is picked', asy
   await expect(page.getByText('No chats — start one')).toBeVisible();
 });
 
-test('acceptance 11: a message sent offline shows as pending, then as sent', async ({ company, openPhone }) => {
+test('acceptance 11: a message sent offline shows as pending, then as sent', async ({
+  company,
+  openPhone,
+}) => {
   const { anna: me, boris } = company.employees;
-  const chatId = await playChat(testServer(), { members: [me, boris], lines: [{ from: boris, text: 'Any news?' }] });
+  const chatId = await playChat(testServer(), {
+    members: [me, boris],
+    lines: [{ from: boris, text: 'Any news?' }],
+  });
   const anna = chatSteps(await openPhone(me));
   const { page } = anna;
   await anna.open('Boris Lebedev');
@@ -90,7 +114,9 @@ test('acceptance 11: a message sent offline shows as pending, then as sent', asy
   await anna.expectState('Second', 'sent');
 
   await test.step('the history, the queue with its file and the draft outlast a restart offline', async () => {
-    await expect.poll(() => page.evaluate('JSON.stringify(localStorage)')).toMatch(/preview.*Second/);
+    await expect
+      .poll(() => page.evaluate('JSON.stringify(localStorage)'))
+      .toMatch(/preview.*Second/);
     await page.context().setOffline(true);
     await anna.attach('image', photo);
     await expect(button(page, 'Remove kitchen.svg')).toBeVisible();
@@ -122,9 +148,14 @@ test('acceptance 11: a message sent offline shows as pending, then as sent', asy
   });
 });
 
-test('a colleague sees the unread count, typing, ticks, reactions, quotes and files', async ({ company, openPhone }, info) => {
+test('a colleague sees the unread count, typing, ticks, reactions, quotes and files', async ({
+  company,
+  openPhone,
+}, info) => {
   const { anna: annaLogin, boris: borisLogin } = company.employees;
-  const [anna, boris] = (await Promise.all([openPhone(annaLogin), openPhone(borisLogin)])).map((page) => chatSteps(page));
+  const [anna, boris] = (await Promise.all([openPhone(annaLogin), openPhone(borisLogin)])).map(
+    (page) => chatSteps(page),
+  );
   const question = 'Can we deliver the oak table on Friday? See example.com/order/17';
 
   await test.step('opening a chat clears its count in the list and on the server', async () => {
@@ -139,7 +170,9 @@ test('a colleague sees the unread count, typing, ticks, reactions, quotes and fi
     await expect(boris.page.getByText('Unread messages')).toBeVisible();
     await expect(boris.page.getByRole('link', { name: 'example.com/order/17' })).toBeVisible();
     await anna.expectState(question, 'read');
-    const [chat] = (await testServer().db.collection('teamChats').where('companyId', '==', company.id).get()).docs;
+    const [chat] = (
+      await testServer().db.collection('teamChats').where('companyId', '==', company.id).get()
+    ).docs;
     expect(chat.get('unread')[borisLogin.id]).toBe(0);
     await button(boris.page, 'Back').click();
     await expect(boris.page.getByRole('tab', { name: 'Team', exact: true })).toBeVisible();
@@ -153,7 +186,9 @@ test('a colleague sees the unread count, typing, ticks, reactions, quotes and fi
     const typing = anna.page.getByText('typing…').filter({ visible: true });
     await expect(typing).toBeVisible();
     await button(boris.page, 'Send').click();
-    await expect(anna.bubble('Saturday is better').getByText('on Friday', { exact: true })).toBeVisible();
+    await expect(
+      anna.bubble('Saturday is better').getByText('on Friday', { exact: true }),
+    ).toBeVisible();
     await expect(typing).toBeHidden();
 
     await boris.openMenu(question);
@@ -169,7 +204,11 @@ test('a colleague sees the unread count, typing, ticks, reactions, quotes and fi
   });
 
   await test.step('more than 50 MB is refused before upload, and 49 MB arrives', async () => {
-    const [tooLarge, large, bytes] = [info.outputPath('scan.zip'), info.outputPath('plans.zip'), randomBytes(49 * MB)];
+    const [tooLarge, large, bytes] = [
+      info.outputPath('scan.zip'),
+      info.outputPath('plans.zip'),
+      randomBytes(49 * MB),
+    ];
     await Promise.all([writeFile(tooLarge, Buffer.alloc(50 * MB + 1)), writeFile(large, bytes)]);
     await anna.attach('file', tooLarge);
     await expect(anna.page.getByText('scan.zip is larger than 50 MB')).toBeVisible();
@@ -191,10 +230,20 @@ test('a colleague sees the unread count, typing, ticks, reactions, quotes and fi
   });
 });
 
-test('search and replies jump to messages beyond the loaded page, and scrolling loads them too', async ({ company, openPhone }) => {
+test('search and replies jump to messages beyond the loaded page, and scrolling loads them too', async ({
+  company,
+  openPhone,
+}) => {
   const { anna: me, boris } = company.employees;
-  const texts = ['Счёт для Ёлкина готов', ...Array.from({ length: 36 }, (_, n) => `Update ${n + 1}.`), 'Второй СЧЕТ тоже'];
-  const lines = [...texts.map((text) => ({ from: boris, text })), { from: me, text: 'Which one?', answers: 'Update 2.' }];
+  const texts = [
+    'Счёт для Ёлкина готов',
+    ...Array.from({ length: 36 }, (_, n) => `Update ${n + 1}.`),
+    'Второй СЧЕТ тоже',
+  ];
+  const lines = [
+    ...texts.map((text) => ({ from: boris, text })),
+    { from: me, text: 'Which one?', answers: 'Update 2.' },
+  ];
   await playChat(testServer(), { members: [me, boris], lines });
   const anna = chatSteps(await openPhone(me));
   const { page } = anna;
@@ -225,18 +274,23 @@ test('search and replies jump to messages beyond the loaded page, and scrolling 
   }).toPass({ intervals: [50] });
 });
 
-test('unsent messages outlast a password reset, and never reach another account', async ({ company, openPhone }) => {
+test('unsent messages outlast a password reset, and never reach another account', async ({
+  company,
+  openPhone,
+}) => {
   const { anna: me, boris, dina } = company.employees;
   const chatId = await playChat(testServer(), { name: 'Sales', members: [me, boris, dina] });
   const phone = chatSteps(await openPhone(me));
   const { page } = phone;
+
+  const { administer } = await clientOf(company.admin);
 
   async function writeDuringReset(text: string) {
     await phone.open('Sales');
     await page.context().setOffline(true);
     await phone.send(text);
     await phone.composer.fill(`${text} draft`);
-    const password = await resetPassword(company, me);
+    const { password } = await administer('employee.resetPassword', { userId: me.id });
     await page.context().setOffline(false);
     await expect(button(page, 'Sign in')).toBeVisible();
     return password;

@@ -16,30 +16,49 @@ const file = { type: 'file', name: 'salary.txt', content: 'Confidential' } as co
 let server, companyId, vera, anna, boris, dina, egor;
 beforeEach(async () => {
   server = testServer();
-  ({ id: companyId, employees: { vera, anna, boris, dina, egor } } = await newCompany());
+  ({
+    id: companyId,
+    employees: { vera, anna, boris, dina, egor },
+  } = await newCompany());
 });
 
 async function post(author, conversationId, attachment) {
   const message = { ...newMessage(randomUUID(), { conversationId }), attachments: [attachment] };
-  await createMessage((await clientOf(author)).backend, { companyId, authorId: author.id }, message);
+  await createMessage(
+    (await clientOf(author)).backend,
+    { companyId, authorId: author.id },
+    message,
+  );
   return message.id;
 }
 
-const visitorWrites = () => customerWrites(server.db, { companyId, channel: 'web', address: 'v1', text: 'Hi' });
+const visitorWrites = () =>
+  customerWrites(server.db, { companyId, channel: 'web', address: 'v1', text: 'Hi' });
 
 it('brings 49 MB to a colleague, and grants no upload of more than 50', async () => {
   const conversationId = await playChat(server, { members: [anna, boris] });
-  const [sender, receiver, body] = [await clientOf(anna), await clientOf(boris), randomBytes(49 * MB)];
+  const [sender, receiver, body] = [
+    await clientOf(anna),
+    await clientOf(boris),
+    randomBytes(49 * MB),
+  ];
   const request = (sizeBytes) => ({ kind: 'team', conversationId, fileId: 'f1', sizeBytes });
   expect(await refusal(sender.perform('chat.grantUpload', request(50 * MB + 1)))).toBe('invalid');
   expect(await refusal(act(egor, 'chat.grantUpload', request(1)))).toBe('forbidden');
-  expect(await refusal(act(anna, 'chat.grantUpload', request(1), { ...server, media: null }))).toBe('no-media-store');
+  expect(await refusal(act(anna, 'chat.grantUpload', request(1), { ...server, media: null }))).toBe(
+    'no-media-store',
+  );
 
-  const { uploadUrl, headers, url } = await sender.perform('chat.grantUpload', request(body.length));
+  const { uploadUrl, headers, url } = await sender.perform(
+    'chat.grantUpload',
+    request(body.length),
+  );
   await fetch(uploadUrl, { method: 'PUT', headers, body });
   const attachment = { id: 'f1', type: 'video', name: 'tour.mp4', sizeBytes: body.length, url };
   const messageId = await post(anna, conversationId, attachment);
-  const response = await fetch(await receiver.perform('chat.fileLink', { messageId, fileId: 'f1' }));
+  const response = await fetch(
+    await receiver.perform('chat.fileLink', { messageId, fileId: 'f1' }),
+  );
   expect(body.equals(Buffer.from(await response.arrayBuffer()))).toBe(true);
 });
 
@@ -47,7 +66,8 @@ it('gives a chat’s file to its members alone, even if a message elsewhere name
   const chatId = await playChat(server, { name: 'Pay', members: [anna, boris, dina] });
   const messageId = await say(server, chatId, { from: anna, text: '', file });
   const [attachment] = (await messageOf(messageId)).attachments;
-  const link = (user, id = messageId) => act(user, 'chat.fileLink', { messageId: id, fileId: attachment.id });
+  const link = (user, id = messageId) =>
+    act(user, 'chat.fileLink', { messageId: id, fileId: attachment.id });
 
   expect(await (await fetch(await link(dina))).text()).toBe('Confidential');
   await act(anna, 'chat.removeMember', { chatId, userId: dina.id });
@@ -59,13 +79,21 @@ it('gives a chat’s file to its members alone, even if a message elsewhere name
 
 it('lets a customer’s files and reactions follow who may see the conversation', async () => {
   const { conversationId, messageId } = await visitorWrites();
-  const url = await server.media.put(fileKey(await messageOf(messageId), 'f1'), Buffer.from('Plan'));
-  const attachments = [{ id: 'f1', name: 'a', url }, { id: 'unstored', name: 'b', url: '' }];
+  const url = await server.media.put(
+    fileKey(await messageOf(messageId), 'f1'),
+    Buffer.from('Plan'),
+  );
+  const attachments = [
+    { id: 'f1', name: 'a', url },
+    { id: 'unstored', name: 'b', url: '' },
+  ];
   await server.db.doc(`messages/${messageId}`).update({ attachments });
   const mayDo = async (user) => [
     await refusal(act(user, 'chat.fileLink', { messageId, fileId: 'f1' })),
     await refusal(act(user, 'chat.react', { messageId, emoji: '👍', on: true })),
-    await refusal(act(user, 'chat.grantUpload', { kind: 'client', conversationId, fileId: 'f2', sizeBytes: 1 })),
+    await refusal(
+      act(user, 'chat.grantUpload', { kind: 'client', conversationId, fileId: 'f2', sizeBytes: 1 }),
+    ),
   ];
 
   expect(await mayDo(boris)).toEqual(['accepted', 'accepted', 'forbidden']);
@@ -74,16 +102,32 @@ it('lets a customer’s files and reactions follow who may see the conversation'
   expect(await mayDo(anna)).toEqual(Array(3).fill('accepted'));
   expect(await mayDo(vera)).toEqual(['accepted', 'accepted', 'forbidden']);
   expect(await mayDo(boris)).toEqual(Array(3).fill('forbidden'));
-  expect(await refusal(act(anna, 'chat.fileLink', { messageId, fileId: 'unstored' }))).toBe('not-found');
+  expect(await refusal(act(anna, 'chat.fileLink', { messageId, fileId: 'unstored' }))).toBe(
+    'not-found',
+  );
 });
 
 it('erases a person’s messages, files, quotes, previews, markers and reactions, and nothing else', async () => {
   const chatId = await playChat(server, { name: 'Sales', members: [anna, boris, dina] });
   const leftId = await playChat(server, { name: 'Left', members: [anna, boris, dina] });
-  const erased = await messageOf(await say(server, chatId, { from: dina, text: 'Mydiagnosis', file }));
+  const erased = await messageOf(
+    await say(server, chatId, { from: dina, text: 'Mydiagnosis', file }),
+  );
   const reply = { from: boris, text: 'Get well', answers: 'Mydiagnosis', quoting: true, file };
-  const replyId = await say(server, chatId, { ...reply, reactions: [['🙏', dina, anna], ['👍', dina]] }, erased.id);
-  for (const id of [chatId, leftId]) await say(server, id, { from: dina, text: 'Mydiagnosis again' });
+  const replyId = await say(
+    server,
+    chatId,
+    {
+      ...reply,
+      reactions: [
+        ['🙏', dina, anna],
+        ['👍', dina],
+      ],
+    },
+    erased.id,
+  );
+  for (const id of [chatId, leftId])
+    await say(server, id, { from: dina, text: 'Mydiagnosis again' });
   await act(dina, 'chat.markRead', { chatId, upTo: Date.now() });
   await act(dina, 'chat.typing', { chatId });
   await act(dina, 'chat.removeMember', { chatId: leftId, userId: dina.id });
@@ -94,7 +138,9 @@ it('erases a person’s messages, files, quotes, previews, markers and reactions
   await afterTeamMessage(server, erased);
   for (const name of ['messages', 'messageIndex', 'teamChats']) {
     const { docs } = await server.db.collection(name).where('companyId', '==', companyId).get();
-    expect(JSON.stringify(docs.map((doc) => doc.data()))).not.toMatch(new RegExp(`diagnos|${dina.id}`));
+    expect(JSON.stringify(docs.map((doc) => doc.data()))).not.toMatch(
+      new RegExp(`diagnos|${dina.id}`),
+    );
   }
   await eraseChatData(server, dina);
 
@@ -102,6 +148,9 @@ it('erases a person’s messages, files, quotes, previews, markers and reactions
   const stored = (message) => server.media.read(fileKey(message, message.attachments[0].id));
   expect([await stored(erased), String(await stored(kept))]).toEqual([null, 'Confidential']);
   expect(kept.reactions).toEqual([{ emoji: '🙏', userIds: [anna.id] }]);
-  expect(await chatOf(chatId)).toMatchObject({ preview: { text: 'Get well' }, unread: { [anna.id]: 1, [boris.id]: 0 } });
+  expect(await chatOf(chatId)).toMatchObject({
+    preview: { text: 'Get well' },
+    unread: { [anna.id]: 1, [boris.id]: 0 },
+  });
   expect(await chatOf(leftId)).toMatchObject({ preview: null, unread: { [anna.id]: 0 } });
 });

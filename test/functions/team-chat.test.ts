@@ -15,7 +15,8 @@ import { newCompany, testServer } from '../support/company';
 setLogLevel('silent');
 
 let server, anna, boris, dina, egor, outsider;
-const group = (lines = []) => playChat(server, { name: 'Sales', members: [anna, boris, dina], lines });
+const group = (lines = []) =>
+  playChat(server, { name: 'Sales', members: [anna, boris, dina], lines });
 
 beforeAll(async () => {
   server = testServer();
@@ -32,13 +33,21 @@ describe('membership', () => {
     ]);
     expect(first).toEqual(second);
     expect((await chatOf(first.chatId)).memberIds.sort()).toEqual([anna.id, boris.id].sort());
-    expect(await refusal(act(anna, 'chat.addMembers', { ...first, memberIds: [dina.id] }))).toBe('forbidden');
-    expect(await refusal(act(anna, 'chat.openDirect', { userId: outsider.id }))).toBe('colleague-gone');
+    expect(await refusal(act(anna, 'chat.addMembers', { ...first, memberIds: [dina.id] }))).toBe(
+      'forbidden',
+    );
+    expect(await refusal(act(anna, 'chat.openDirect', { userId: outsider.id }))).toBe(
+      'colleague-gone',
+    );
   });
 
   it('wants a group name of 1–60 characters and two others, and creates it once', async () => {
     const { perform } = await clientOf(anna);
-    const valid = { requestId: randomUUID(), name: ` ${'я'.repeat(60)} `, memberIds: [boris.id, dina.id] };
+    const valid = {
+      requestId: randomUUID(),
+      name: ` ${'я'.repeat(60)} `,
+      memberIds: [boris.id, dina.id],
+    };
     const create = (changes) => perform('chat.createGroup', { ...valid, ...changes });
 
     for (const name of ['', '   ', 'я'.repeat(61)]) {
@@ -98,7 +107,9 @@ describe('a message', () => {
     await courier.deliver(first);
     expect(await messageOf(first.id)).toMatchObject({ sentAt });
     expect(await refusal(courier.deliver(second))).toBe('forbidden');
-    await expect.poll(async () => (await chatOf(chatId)).unread).toEqual({ [anna.id]: 1, [boris.id]: 1 });
+    await expect
+      .poll(async () => (await chatOf(chatId)).unread)
+      .toEqual({ [anna.id]: 1, [boris.id]: 1 });
   });
 
   it('is counted once and previewed in order, however its triggers run', async () => {
@@ -110,7 +121,9 @@ describe('a message', () => {
     await older.set({ ...stored, authorId: boris.id, text: 'Older', sentAt });
 
     const messages = [one(await older.get()), await messageOf(newer)];
-    await Promise.all([...messages, ...messages, ...messages].map((message) => afterTeamMessage(server, message)));
+    await Promise.all(
+      [...messages, ...messages, ...messages].map((message) => afterTeamMessage(server, message)),
+    );
     expect(await chatOf(chatId)).toMatchObject({
       preview: { text: 'Newer line', messageId: newer },
       lastMessageAt: messages[1].sentAt,
@@ -120,7 +133,9 @@ describe('a message', () => {
 
   it('stops being unread as far as it was read, by a marker that only moves forward', async () => {
     const chatId = await group();
-    const first = await messageOf(await say(server, chatId, { from: anna, text: '1', minutesAgo: 3 }));
+    const first = await messageOf(
+      await say(server, chatId, { from: anna, text: '1', minutesAgo: 3 }),
+    );
     await say(server, chatId, { from: anna, text: '2', minutesAgo: 2 });
     const unreadAfter = async (upTo) => {
       await act(boris, 'chat.markRead', { chatId, upTo });
@@ -134,8 +149,14 @@ describe('a message', () => {
   });
 
   it('is pushed to the other members, each in their language', async () => {
-    const pushes = await Promise.all([pushesOf(anna, 'en'), pushesOf(boris, 'en'), pushesOf(dina, 'ru')]);
-    const conversationId = await group([{ from: anna, text: '', file: { type: 'image', name: 'a.png', content: 'x' } }]);
+    const pushes = await Promise.all([
+      pushesOf(anna, 'en'),
+      pushesOf(boris, 'en'),
+      pushesOf(dina, 'ru'),
+    ]);
+    const conversationId = await group([
+      { from: anna, text: '', file: { type: 'image', name: 'a.png', content: 'x' } },
+    ]);
     const common = { kind: 'team', conversationId, title: 'Sales' };
     await expect
       .poll(() => pushes.map((all) => all.filter((push) => push.conversationId === conversationId)))
@@ -162,8 +183,15 @@ describe('a message', () => {
     const chatId = await group();
     const original = await say(server, chatId, { from: anna, text: 'I approve 10%' });
     const quoteOf = async (answers) =>
-      (await messageOf(await say(server, chatId, { from: boris, text: 'OK', answers, quoting: true }, original))).quote;
-    expect([await quoteOf('approve 10%'), await quoteOf('approve 50%')]).toEqual(['approve 10%', null]);
+      (
+        await messageOf(
+          await say(server, chatId, { from: boris, text: 'OK', answers, quoting: true }, original),
+        )
+      ).quote;
+    expect([await quoteOf('approve 10%'), await quoteOf('approve 50%')]).toEqual([
+      'approve 10%',
+      null,
+    ]);
   });
 
   it('gathers reactions, each of which can be repeated and taken back', async () => {
@@ -171,7 +199,9 @@ describe('a message', () => {
     const react = (user, emoji, on) => act(user, 'chat.react', { messageId, emoji, on });
     for (const user of [boris, boris, dina]) await react(user, '👍', true);
     for (const on of [true, false]) await react(dina, '❤️', on);
-    expect((await messageOf(messageId)).reactions).toEqual([{ emoji: '👍', userIds: [boris.id, dina.id] }]);
+    expect((await messageOf(messageId)).reactions).toEqual([
+      { emoji: '👍', userIds: [boris.id, dina.id] },
+    ]);
   });
 });
 
@@ -196,14 +226,21 @@ describe('search', () => {
     for (const query of ['счет', ' Счёт, ЕЛК ', 'invoice 17']) {
       expect(await everyHit(chatId, query), query).toEqual([id]);
     }
-    for (const query of ['чет', 'счет сосны', '?!']) expect(await everyHit(chatId, query)).toEqual([]);
+    for (const query of ['чет', 'счет сосны', '?!'])
+      expect(await everyHit(chatId, query)).toEqual([]);
   });
 
   it('pages through the whole history, also where messages share a time', async () => {
     const [conversationId, batch] = [await group(), server.db.batch()];
     const ids = Array.from({ length: 620 }, (_, index) => `${conversationId}-${1000 + index}`);
     ids.forEach((id, index) => {
-      const entry = { id, conversationId, companyId: anna.companyId, authorId: anna.id, attachments: [] };
+      const entry = {
+        id,
+        conversationId,
+        companyId: anna.companyId,
+        authorId: anna.id,
+        attachments: [],
+      };
       const text = index === 0 ? 'delivery van' : 'delivery';
       addToIndex(server.db, batch, { ...entry, text, sentAt: Math.floor(index / 7) } as any);
     });

@@ -34,7 +34,11 @@ const denied = (request) => expect(request).rejects.toMatchObject({ code: 'permi
 const read = (who, path) => getDocFromServer(doc(dbs[who], path));
 const history = (who, id = chatId, kind = 'team') =>
   getDocsFromServer(
-    query(collection(dbs[who], 'messages'), where('conversationId', 'in', [id]), where('kind', '==', kind)),
+    query(
+      collection(dbs[who], 'messages'),
+      where('conversationId', 'in', [id]),
+      where('kind', '==', kind),
+    ),
   );
 const file = { id: 'f1', type: 'file', name: 'a.pdf', sizeBytes: MAX_ATTACHMENT_BYTES, url: 'u' };
 
@@ -63,7 +67,10 @@ beforeAll(async () => {
   staff = { ...company.employees, admin: company.admin, outsider: other.employees.anna };
   for (const who of Object.keys(staff)) dbs[who] = (await clientOf(staff[who])).backend.db;
   dbs.nobody = newClient().backend.db;
-  chatId = await playChat(testServer(), { name: 'Sales', members: [staff.anna, staff.boris, staff.dina] });
+  chatId = await playChat(testServer(), {
+    name: 'Sales',
+    members: [staff.anna, staff.boris, staff.dina],
+  });
   messageId = await say(testServer(), chatId, { from: staff.anna, text: 'For members' });
 });
 
@@ -83,7 +90,10 @@ describe('a team chat', () => {
 
   it('is closed to a removed member, who can only learn that their own message arrived', async () => {
     const own = await write('dina');
-    await chatHandlers['chat.removeMember'](testServer(), staff.anna, { chatId, userId: staff.dina.id });
+    await chatHandlers['chat.removeMember'](testServer(), staff.anna, {
+      chatId,
+      userId: staff.dina.id,
+    });
     await denied(read('dina', `teamChats/${chatId}`));
     await denied(read('dina', `messages/${messageId}`));
     await denied(history('dina'));
@@ -97,7 +107,9 @@ describe('a team chat', () => {
       await denied(updateDoc(chat, { [field]: 0 }));
     }
     await denied(deleteDoc(chat));
-    await denied(setDoc(doc(dbs.anna, 'teamChats/own'), { companyId: staff.anna.companyId, memberIds: [id] }));
+    await denied(
+      setDoc(doc(dbs.anna, 'teamChats/own'), { companyId: staff.anna.companyId, memberIds: [id] }),
+    );
     await denied(read('anna', `messageIndex/${messageId}`));
   });
 });
@@ -128,7 +140,9 @@ describe('a message', () => {
       'too long a quote': () => ({ replyToId: messageId, quote: 'x'.repeat(MAX_QUOTE_LENGTH + 1) }),
       'a quote of nothing': () => ({ quote: 'x' }),
       'too many files': () => ({ attachments: Array(MAX_ATTACHMENTS + 1).fill(file) }),
-      'too large a file': () => ({ attachments: [{ ...file, sizeBytes: MAX_ATTACHMENT_BYTES + 1 }] }),
+      'too large a file': () => ({
+        attachments: [{ ...file, sizeBytes: MAX_ATTACHMENT_BYTES + 1 }],
+      }),
       'a path for a file id': () => ({ attachments: [file, { ...file, id: '../f1' }] }),
     }),
   )('is refused with %s', (_what, changes) => denied(write('boris', changes())));
@@ -142,7 +156,12 @@ describe('a message', () => {
   });
 
   it('goes to a customer from the assignee alone', async () => {
-    const letter = { companyId: staff.anna.companyId, channel: 'web', address: 'v1', text: 'Hi' } as const;
+    const letter = {
+      companyId: staff.anna.companyId,
+      channel: 'web',
+      address: 'v1',
+      text: 'Hi',
+    } as const;
     const { conversationId } = await customerWrites(testServer().db, letter);
     const reply = { kind: 'client', conversationId };
     await denied(write('anna', reply));

@@ -25,13 +25,27 @@ test('the Team tab, a chat with its sheets, and a new group', async ({ openPhone
   await blank.close();
 
   await seedChats(testPorts(), company);
-  const contract = { type: 'file', name: 'Договор поставки мебели № 2027-014 (окончательный).pdf', content: 'x' } as const;
+  const contract = {
+    type: 'file',
+    name: 'Договор поставки мебели № 2027-014 (окончательный).pdf',
+    content: 'x',
+  } as const;
   const chatId = await playChat(testServer(), {
     name: LONG_GROUP,
     members: [nastya, anna, boris],
     lines: [
-      { from: anna, minutesAgo: 4400, text: '', file: { type: 'video', name: video.name, content: video.buffer } },
-      { from: nastya, minutesAgo: 4390, text: `Вот: https://example.com/${'documents'.repeat(5)}`, file: contract },
+      {
+        from: anna,
+        minutesAgo: 4400,
+        text: '',
+        file: { type: 'video', name: video.name, content: video.buffer },
+      },
+      {
+        from: nastya,
+        minutesAgo: 4390,
+        text: `Вот: https://example.com/${'documents'.repeat(5)}`,
+        file: contract,
+      },
     ],
   });
 
@@ -54,7 +68,11 @@ test('the Team tab, a chat with its sheets, and a new group', async ({ openPhone
   await press('chat:composer.attach');
   await capture(page, 'team-chat-attach');
   await press('common:dismiss');
-  await chat.attach('image', { name: 'kitchen.svg', mimeType: 'image/svg+xml', buffer: Buffer.from(KITCHEN_DRAWING) });
+  await chat.attach('image', {
+    name: 'kitchen.svg',
+    mimeType: 'image/svg+xml',
+    buffer: Buffer.from(KITCHEN_DRAWING),
+  });
   await chat.composer.fill('I can, but only until half past three. After that, ask Dina.');
   await capture(page, 'team-chat-writing');
   await press('chat:search.label');

@@ -28,5 +28,13 @@ export function chatAccount({ storage = memoryStorage() as any, online = true } 
 export function newMessage(id: string, { conversationId = 'chat', withFile = false } = {}) {
   const file = { id: `file-${id}`, type: 'file' as const, name: 'a.pdf', sizeBytes: 100, url: '' };
   const attachments = withFile ? [file] : [];
-  return { id, kind: 'team' as const, conversationId, text: id, replyToId: null, quote: null, attachments };
+  return {
+    id,
+    kind: 'team' as const,
+    conversationId,
+    text: id,
+    replyToId: null,
+    quote: null,
+    attachments,
+  };
 }

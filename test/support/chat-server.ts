@@ -20,15 +20,19 @@ export const refusal = (request: Promise<unknown>) =>
     (error) => (error.details ?? error).reason,
   );
 
-export const chatOf = async (id) => one(await collection(testServer().db, 'teamChats').doc(id).get());
-export const messageOf = async (id) => one(await collection(testServer().db, 'messages').doc(id).get());
+export const chatOf = async (id) =>
+  one(await collection(testServer().db, 'teamChats').doc(id).get());
+export const messageOf = async (id) =>
+  one(await collection(testServer().db, 'messages').doc(id).get());
 
 /** Gives a user a phone for this test. The list fills with the message pushes that it gets. */
 export async function pushesOf({ id: userId, companyId }, language) {
   const [gateway, pushes] = [localPushGateway(testPorts(), memoryStorage()), []];
   gateway.onMessage((push) => pushes.push(push));
   const device = { userId, companyId, language, pushToken: await gateway.register() };
-  await testServer().db.collection('devices').add({ ...device, reportedAt: Timestamp.now() });
+  await testServer()
+    .db.collection('devices')
+    .add({ ...device, reportedAt: Timestamp.now() });
   onTestFinished(() => gateway.unregister());
   return pushes;
 }

@@ -7,7 +7,8 @@ const entries: any = [5, 15, 25].map((at) => ({ id: `call${at}`, at, element: nu
 const unsent: any = ['m20', 'first', 'second'].map((id) => ({ id, queuedAt: 1 }));
 const items = [message(20), message(10)];
 
-const idsWith = (ends) => timelineRows({ items, ...ends }, entries, unsent, me).map(({ _id }) => _id);
+const idsWith = (ends) =>
+  timelineRows({ items, ...ends }, entries, unsent, me).map(({ _id }) => _id);
 
 it('merges entries by time, puts the unsent last and shows an arrived message once', () => {
   expect(idsWith({})).toEqual(['second', 'first', 'call25', 'm20', 'call15', 'm10', 'call5']);

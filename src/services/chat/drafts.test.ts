@@ -10,10 +10,17 @@ const picked = (sizeBytes) => ({ uri: 'picker://1', name: 'plan.pdf', sizeBytes 
 function start(storage?) {
   const account = chatAccount({ storage, online: false });
   const files = new Set();
-  const unsentFiles = { keep: async ({ id }) => files.add(id), remove: async (id) => files.delete(id) };
+  const unsentFiles = {
+    keep: async ({ id }) => files.add(id),
+    remove: async (id) => files.delete(id),
+  };
   const outbox = startOutbox(account, { release: ({ id }) => unsentFiles.remove(id) } as any);
   let ids = 0;
-  const drafts = startDrafts({ ...account, platform: { unsentFiles } } as any, outbox, () => `id${++ids}`);
+  const drafts = startDrafts(
+    { ...account, platform: { unsentFiles } } as any,
+    outbox,
+    () => `id${++ids}`,
+  );
   const queued = () => outbox.store.getState().items;
   return { account, drafts, files, queued, draft: () => drafts.store.getState().chat };
 }
@@ -33,7 +40,9 @@ it('takes 50 MB, and refuses more, a sixth file and what a channel cannot carry'
   const { drafts, files } = start();
   expect(await drafts.attach(chat, 'file', picked(50 * MB + 1))).toBe('tooLarge');
   expect(await drafts.attach(chat, 'file', picked(50 * MB))).toBeNull();
-  expect(await drafts.attach({ ...chat, maxBytes: 51 * MB }, 'file', picked(2 * MB))).toBe('tooHeavy');
+  expect(await drafts.attach({ ...chat, maxBytes: 51 * MB }, 'file', picked(2 * MB))).toBe(
+    'tooHeavy',
+  );
   for (let count = 1; count < 5; count++) await drafts.attach(chat, 'file', picked(1));
   expect(await drafts.attach(chat, 'file', picked(1))).toBe('tooMany');
   expect(files.size).toBe(5);

@@ -11,7 +11,10 @@ it('clears a count offline at once, and tells the server after a restart', async
   expect(unreadIn({ ...chat, lastMessageAt: 51 }, 'anna', markers.seen.getState())).toBe(3);
   await account.saved.close();
 
-  const restarted = startReadMarkers({ ...chatAccount({ storage: account.storage }), perform } as any);
+  const restarted = startReadMarkers({
+    ...chatAccount({ storage: account.storage }),
+    perform,
+  } as any);
   await restarted.report();
   expect(perform.mock.calls).toEqual([['chat.markRead', { chatId: 'chat', upTo: 50 }]]);
 });
@@ -22,6 +25,12 @@ it('puts the unread marker on the oldest unread message of others, once that is 
     sentAt,
     authorId: sentAt === 20 ? 'anna' : 'boris',
   }));
-  const marked = (since, until, hasMore = true) => firstUnread({ items, hasMore }, 'anna', { since, until });
-  expect([marked(10, 50), marked(40, 40), marked(5, 50), marked(5, 50, false)]).toEqual(['m30', null, null, 'm10']);
+  const marked = (since, until, hasMore = true) =>
+    firstUnread({ items, hasMore }, 'anna', { since, until });
+  expect([marked(10, 50), marked(40, 40), marked(5, 50), marked(5, 50, false)]).toEqual([
+    'm30',
+    null,
+    null,
+    'm10',
+  ]);
 });

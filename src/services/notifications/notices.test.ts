@@ -79,7 +79,9 @@ describe('with no gateway', () => {
     list('server', chat(2, { typing: { boris: 3 } }));
     list('server', chat(3, { authorId: 'anna' }));
     list('server', chat(4, { unread: {} }));
-    expect(phone.shown).toEqual([{ ...notice, messageId: 'm2', title: 'Продажи', body: 'Борис: Фото' }]);
+    expect(phone.shown).toEqual([
+      { ...notice, messageId: 'm2', title: 'Продажи', body: 'Борис: Фото' },
+    ]);
   });
 
   it('announces what came while the app was not running, in a new chat too', () => {

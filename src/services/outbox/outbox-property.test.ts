@@ -38,7 +38,8 @@ function world(fates) {
 
   function boot(account) {
     const outbox = startOutbox(account, courier);
-    const failed = () => outbox.store.getState().items.filter((item) => item.sendState === 'failed');
+    const failed = () =>
+      outbox.store.getState().items.filter((item) => item.sendState === 'failed');
     outbox.store.subscribe(() => failed().forEach(({ text }) => everFailed.add(text)));
     function restart() {
       account.kill();
@@ -52,7 +53,10 @@ function world(fates) {
 afterEach(() => void vi.useRealTimers());
 
 it('delivers each message once and in order, or shows it as failed, whatever goes wrong', async () => {
-  const scenario = [fc.array(step, { maxLength: 50, size: 'max' }), fc.array(fate, { maxLength: 40, size: 'max' })] as const;
+  const scenario = [
+    fc.array(step, { maxLength: 50, size: 'max' }),
+    fc.array(fate, { maxLength: 40, size: 'max' }),
+  ] as const;
   const property = fc.asyncProperty(...scenario, async (steps: any[], fates) => {
     vi.useFakeTimers().clearAllTimers();
     const { server, everFailed, phone: first } = world([...fates]);
@@ -83,7 +87,8 @@ it('delivers each message once and in order, or shows it as failed, whatever goe
     const place = ({ text }) => texts(arrived).indexOf(text);
     const overtaken = written.filter((earlier, index) =>
       written.slice(index + 1).some((later) => {
-        const mayPass = everFailed.has(earlier.text) || earlier.attachments.length > later.attachments.length;
+        const mayPass =
+          everFailed.has(earlier.text) || earlier.attachments.length > later.attachments.length;
         const passed = place(later) >= 0 && place(later) < place(earlier);
         return later.conversationId === earlier.conversationId && passed && !mayPass;
       }),

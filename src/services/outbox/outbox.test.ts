@@ -27,6 +27,7 @@ describe('a message', () => {
   it('shows at once, and is stored before it is sent', async () => {
     const { account, courier, outbox, states } = start();
     let storedAtSend;
+    await wait();
     courier.deliver.mockImplementation(async () => void (storedAtSend = account.storage.data.size));
     void outbox.send(newMessage('a'));
     expect(states()).toEqual(['a pending']);
@@ -48,7 +49,8 @@ describe('a message', () => {
 
   it('fails after three attempts online, lets the next one go, and retries on a tap', async () => {
     const { courier, outbox, arrived, states } = start();
-    for (let count = 0; count < 3; count++) courier.deliver.mockImplementationOnce(refused('unknown'));
+    for (let count = 0; count < 3; count++)
+      courier.deliver.mockImplementationOnce(refused('unknown'));
     for (const id of 'ab') await outbox.send(newMessage(id));
     await wait(3);
     expect(states()).toEqual(['a pending', 'b pending']);
@@ -101,8 +103,8 @@ describe('a message', () => {
 
   it('takes the caches’ room on a full phone, and is refused unsent when that is not enough', async () => {
     const { account, courier, outbox, states, setOnline } = start(chatAccount({ online: false }));
-    account.storage.capacity = 400;
-    await account.saved.cache.write('list', 'x'.repeat(350));
+    account.storage.capacity = 300;
+    await account.saved.cache.write('list', 'x'.repeat(250));
     await outbox.send(newMessage('a'));
     expect([...account.storage.data.keys()]).toEqual(['offhook/kept/outbox/a']);
 
@@ -124,7 +126,9 @@ describe('an upload', () => {
 
     courier.upload.mockResolvedValue('stored/at-last');
     await wait(60);
-    expect(courier.deliver.mock.calls[0][0]).toMatchObject({ attachments: [{ url: 'stored/at-last' }] });
+    expect(courier.deliver.mock.calls[0][0]).toMatchObject({
+      attachments: [{ url: 'stored/at-last' }],
+    });
     expect(courier.release).toHaveBeenCalledOnce();
   });
 
@@ -142,7 +146,10 @@ describe('an upload', () => {
 
     outbox.discard('a');
     await wait(600);
-    expect(courier.upload.mock.calls.map(([, , { signal }]) => signal.aborted)).toEqual([true, true]);
+    expect(courier.upload.mock.calls.map(([, , { signal }]) => signal.aborted)).toEqual([
+      true,
+      true,
+    ]);
     expect([states(), account.storage.data.size]).toEqual([['b sent'], 0]);
     expect(courier.release).toHaveBeenCalledOnce();
   });
@@ -152,6 +159,8 @@ describe('an upload', () => {
     courier.upload.mockImplementation(refused('forbidden'));
     await outbox.send(newMessage('a', { withFile: true }));
     await wait();
-    expect(outbox.store.getState().items).toMatchObject([{ sendState: 'failed', reason: 'forbidden' }]);
+    expect(outbox.store.getState().items).toMatchObject([
+      { sendState: 'failed', reason: 'forbidden' },
+    ]);
   });
 });

@@ -41,8 +41,7 @@ export function openQueue(kept: Shelf, log: DiagnosticLog): Queue {
   let ready = false;
 
   const loaded = readAll<OutboxItem>(kept, PREFIX, log).then((saved) => {
-    const earlier = Object.values(saved).filter(({ id }) => !find(id));
-    store.setState({ items: [...earlier.sort((a, b) => a.queuedAt - b.queuedAt), ...items()] });
+    store.setState({ items: Object.values(saved).sort((a, b) => a.queuedAt - b.queuedAt) });
     ready = true;
   });
 
@@ -56,10 +55,11 @@ export function openQueue(kept: Shelf, log: DiagnosticLog): Queue {
     loaded,
     find,
     remove,
-    due: () =>
-      items().filter((item) => ready && item.sendState === 'pending' && !storing.has(item.id)),
+    due: () => items().filter((item) => item.sendState === 'pending' && !storing.has(item.id)),
 
     async add(message) {
+      // Its place is after the saved items, even if the clock has been set back.
+      if (!ready) await loaded;
       const queuedAt = Math.max(Date.now(), (items().at(-1)?.queuedAt ?? 0) + 1);
       const item: OutboxItem = {
         ...message,
