@@ -1,1 +1,1 @@
-export const ChannelsPage = (): null => null;
+export { ChannelsPage } from './channels-page';

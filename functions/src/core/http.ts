@@ -12,7 +12,7 @@ import { readUpTo, TooLargeError } from './read-up-to';
 /** The error that a public endpoint throws when the answer is no. */
 export class HttpRefusal extends Error {
   constructor(
-    readonly status: 400 | 401 | 403 | 404 | 405 | 409 | 413 | 429,
+    readonly status: 400 | 401 | 403 | 404 | 405 | 409 | 413 | 429 | 503,
     reason: string,
   ) {
     super(reason);
@@ -82,7 +82,7 @@ export function publicEndpoint(
       response.json(answer ?? { ok: true });
     } catch (error) {
       if (error instanceof HttpRefusal) {
-        if (error.status === 429) response.set('Retry-After', '10');
+        if (error.status >= 429) response.set('Retry-After', '10');
         response.status(error.status).json({ error: error.message });
       } else {
         logger.error('A public request failed', error);

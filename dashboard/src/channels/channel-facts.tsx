@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ChannelHealth } from '@schemas/actions/channels';
+
+type ChannelFactsProps = ChannelHealth & { label: string; value: string };
+
+export function ChannelFacts({
+  label,
+  value,
+  lastMessageAt,
+  lastProblem,
+}: ChannelFactsProps): ReactElement {
+  const { t, i18n } = useTranslation('channels');
+  const { format } = new Intl.DateTimeFormat(i18n.language, {
+    dateStyle: 'medium',
+    timeStyle: 'short',
+  });
+
+  return (
+    <dl className="columns" style={{ overflowWrap: 'anywhere' }}>
+      <div>
+        <dt className="hint">{label}</dt>
+        <dd>{value}</dd>
+      </div>
+      <div>
+        <dt className="hint">{t('lastMessage')}</dt>
+        <dd>{lastMessageAt ? format(lastMessageAt) : t('noMessage')}</dd>
+      </div>
+      <div style={{ gridColumn: '1 / -1' }}>
+        <dt className="hint">{t('lastError')}</dt>
+        {lastProblem ? (
+          <dd>
+            <p className="error">{t(`problems.${lastProblem.kind}`)}</p>
+            <p className="hint">
+              {[format(lastProblem.at), lastProblem.detail].filter(Boolean).join(' · ')}
+            </p>
+          </dd>
+        ) : (
+          <dd>{t('noError')}</dd>
+        )}
+      </div>
+    </dl>
+  );
+}

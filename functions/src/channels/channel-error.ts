@@ -1,0 +1,23 @@
+import type { ChannelProblem } from '@schemas/actions/channels';
+
+/** A failure after which the other side certainly has not taken the message. */
+export class ChannelError extends Error {
+  constructor(
+    readonly kind: ChannelProblem['kind'],
+    detail = '',
+  ) {
+    super(detail);
+  }
+}
+
+export function problemOf(error: unknown): ChannelProblem {
+  const kind = error instanceof ChannelError ? error.kind : 'unreachable';
+  return { kind, detail: (error instanceof Error ? error.message : String(error)).slice(0, 300) };
+}
+
+/** Classes a failure to open a connection. Nothing has been sent by then. */
+export function connectionError(error: unknown): ChannelError {
+  if (error instanceof ChannelError) return error;
+  const { detail } = problemOf(error);
+  return new ChannelError(/certificate/i.test(detail) ? 'certificate' : 'unreachable', detail);
+}

@@ -1,0 +1,35 @@
+import type { ChannelProblem } from '@schemas/actions/channels';
+import { wordNotice } from '@schemas/inbox-notice';
+import type { Message } from '@schemas/message';
+import { collection, one } from '../../core/documents';
+import type { Server } from '../../core/server';
+import { pushToUser } from '../../push/push-to-user';
+import { noteProblem } from '../health';
+
+const WORDS = {
+  en: { failed: 'A reply was not delivered', unconfirmed: 'A reply may not have been delivered' },
+  ru: { failed: 'Ответ не доставлен', unconfirmed: 'Возможно, ответ не доставлен' },
+};
+
+/** Tells the dashboard, and the assignee, who has usually moved on to another customer. */
+export async function reportFailure(
+  server: Server,
+  { id, conversationId, authorId }: Message,
+  problem: ChannelProblem,
+): Promise<void> {
+  const conversation = one(
+    await collection(server.db, 'clientConversations').doc(conversationId).get(),
+  );
+  if (!conversation) return;
+  await noteProblem(server.db, conversation, problem);
+  const userId = conversation.assigneeId ?? authorId;
+  await pushToUser(server, userId, (language) => ({
+    type: 'message',
+    kind: 'client',
+    userId,
+    conversationId,
+    messageId: id,
+    title: wordNotice(language, 'message', conversation).title,
+    body: WORDS[language][problem.kind === 'unconfirmed' ? 'unconfirmed' : 'failed'],
+  }));
+}

@@ -1,0 +1,76 @@
+import { MAX_ATTACHMENTS, MAX_TEXT_LENGTH } from '@schemas/message';
+import { MAX_VISITOR_MEGABYTES } from '@schemas/web-chat';
+
+const en = {
+  title: 'Chat with us',
+  subtitle: 'Our reply will appear here',
+  open: 'Open chat',
+  openUnread: 'Open chat, new messages:',
+  close: 'Close chat',
+  messages: 'Messages',
+  greeting: 'How can we help?',
+  invitation: 'Write to us. The chat is kept in this browser, so you can come back to it.',
+  name: 'Name (optional)',
+  email: 'E-mail (optional)',
+  message: 'Message',
+  send: 'Send',
+  attach: 'Attach files',
+  remove: 'Remove',
+  you: 'You',
+  actions: 'Reply or react',
+  reply: 'Reply',
+  cancelReply: 'Cancel reply',
+  earlier: 'Show earlier messages',
+  loading: 'Loading…',
+  sending: 'Sending…',
+  failed: 'Not sent',
+  retry: 'Retry',
+  notStored: 'Not saved',
+  offline: 'No connection. We keep trying.',
+  unavailable: 'The chat is not available on this site right now.',
+  tooLong: `A message can have up to ${MAX_TEXT_LENGTH} characters.`,
+  tooManyFiles: `A message can have up to ${MAX_ATTACHMENTS} files.`,
+  tooLarge: `The files of a message can weigh up to ${MAX_VISITOR_MEGABYTES} MB.`,
+  filesLost: 'The page closed before your files were sent. Please attach them again.',
+  actionFailed: 'That did not work. Please try again.',
+};
+
+const ru: typeof en = {
+  title: 'Напишите нам',
+  subtitle: 'Наш ответ появится здесь',
+  open: 'Открыть чат',
+  openUnread: 'Открыть чат, новых сообщений:',
+  close: 'Закрыть чат',
+  messages: 'Сообщения',
+  greeting: 'Чем можем помочь?',
+  invitation: 'Напишите нам. Переписка сохранится в этом браузере, и вы сможете к ней вернуться.',
+  name: 'Имя (необязательно)',
+  email: 'Почта (необязательно)',
+  message: 'Сообщение',
+  send: 'Отправить',
+  attach: 'Прикрепить файлы',
+  remove: 'Убрать',
+  you: 'Вы',
+  actions: 'Ответить или поставить реакцию',
+  reply: 'Ответить',
+  cancelReply: 'Отменить ответ',
+  earlier: 'Показать предыдущие',
+  loading: 'Загрузка…',
+  sending: 'Отправляется…',
+  failed: 'Не отправлено',
+  retry: 'Повторить',
+  notStored: 'Не сохранён',
+  offline: 'Нет связи. Пробуем подключиться.',
+  unavailable: 'Чат на этом сайте сейчас недоступен.',
+  tooLong: `В сообщении может быть до ${MAX_TEXT_LENGTH} знаков.`,
+  tooManyFiles: `В сообщении может быть до ${MAX_ATTACHMENTS} файлов.`,
+  tooLarge: `Файлы одного сообщения могут занимать до ${MAX_VISITOR_MEGABYTES} МБ.`,
+  filesLost: 'Страница закрылась раньше, чем ушли файлы. Прикрепите их ещё раз.',
+  actionFailed: 'Не получилось. Попробуйте ещё раз.',
+};
+
+const wanted =
+  document.currentScript?.dataset.lang || document.documentElement.lang || navigator.language;
+
+export const language = /^ru\b/i.test(wanted) ? 'ru' : 'en';
+export const words = { en, ru }[language];
