@@ -12,6 +12,7 @@ export const {
   maxWebhook,
   webChat,
   messageCreated,
+  retryRequested,
   sweep,
 } = createFunctions({
   region: DEMO_PROJECT.region,

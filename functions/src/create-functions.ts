@@ -33,6 +33,7 @@ type FunctionName =
   | 'maxWebhook'
   | 'webChat'
   | 'messageCreated'
+  | 'retryRequested'
   | 'sweep';
 
 /** Every Cloud Function of Offhook, built on the parts that an entry hands in. */

@@ -11,6 +11,7 @@ export const {
   maxWebhook,
   webChat,
   messageCreated,
+  retryRequested,
   sweep,
 } = createFunctions({
   region: defineString('OFFHOOK_REGION', { description: 'The region of the Firestore database' }),
