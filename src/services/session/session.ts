@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { User } from '@schemas/user';
 import { onSessionLost } from '@/api-client/auth';
 import { fetchStanding } from '@/api-client/users';
+import { coalesce } from '@/utils/coalesce';
 import { createSerial } from '@/utils/serial';
 import type { Phone } from '../phone';
 import { startWorkspace, type Workspace } from '../workspace';
@@ -54,14 +55,15 @@ export function startSession(phone: Phone): Session {
     store.setState({ phase: 'signed-out', notice }, true);
   }
 
-  async function checkStanding(): Promise<void> {
+  // Every listener is refused at once when access ends, and one question answers them all.
+  const checkStanding = coalesce(async () => {
     const asked = holder;
     if (!asked) return;
     const standing = await fetchStanding(backend, asked.userId).catch(log.failure('standing'));
     const over =
       standing === 'disabled' || standing === 'erased' || (standing === 'expired' && asked.close);
     if (over) await inTurn(async () => (holder === asked ? leave(standing) : undefined));
-  }
+  });
 
   // The saved account opens without the network, which Auth's own start-up would wait for.
   const started = inTurn(async () => {
