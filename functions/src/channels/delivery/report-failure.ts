@@ -1,5 +1,5 @@
 import type { ChannelProblem } from '@schemas/actions/channels';
-import { wordNotice } from '@schemas/inbox-notice';
+import { inboxNotice } from '@schemas/inbox-notice';
 import type { Message } from '@schemas/message';
 import { collection, one } from '../../core/documents';
 import type { Server } from '../../core/server';
@@ -24,12 +24,7 @@ export async function reportFailure(
   await noteProblem(server.db, conversation, problem);
   const userId = conversation.assigneeId ?? authorId;
   await pushToUser(server, userId, (language) => ({
-    type: 'message',
-    kind: 'client',
-    userId,
-    conversationId,
-    messageId: id,
-    title: wordNotice(language, 'message', conversation).title,
+    ...inboxNotice({ kind: 'message', messageId: id, conversation }, userId, language),
     body: WORDS[language][problem.kind === 'unconfirmed' ? 'unconfirmed' : 'failed'],
   }));
 }

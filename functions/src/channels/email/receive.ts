@@ -1,7 +1,6 @@
 import { HttpRefusal } from '../../core/http';
 import { sha256 } from '../../core/secrets';
 import type { Server } from '../../core/server';
-import { oneLine } from '../../inbox/preview';
 import { ingest } from '../ingest';
 import { findLink } from '../links';
 import type { ChannelSettings } from '../settings';
@@ -24,6 +23,10 @@ function customerOf({ from, replyTo }: Mail, ownAddress: string | undefined): Ma
   return customer.address === ownAddress ? null : customer;
 }
 
+function cut(text: string, length = MAX_TEXT_LENGTH): string {
+  return text.length <= length ? text : `${text.slice(0, length).replace(/\p{Cs}$/u, '')}…`;
+}
+
 /** A mail too big for a message shows its start, and comes whole as a file. */
 function fitted(
   { text, quotedHistory, files }: Mail,
@@ -32,8 +35,6 @@ function fitted(
   const fits = (part: string): boolean => part.length <= MAX_TEXT_LENGTH;
   if (fits(text) && fits(quotedHistory) && files.length <= MAX_FILES)
     return { text, quotedHistory, files };
-  const cut = (part: string): string =>
-    fits(part) ? part : `${part.slice(0, MAX_TEXT_LENGTH).replace(/\p{Cs}$/u, '')}…`;
   const whole = { name: 'whole-mail.eml', mimeType: 'message/rfc822', bytes: raw };
   return {
     text: cut(text),
@@ -59,7 +60,7 @@ export async function receiveMail(
   if (!customer) return;
   // Our mail had one recipient, so whoever answers it reads that mailbox, under any address.
   const address = ourParent?.address ?? customer.address;
-  const subject = oneLine(mail.subject, MAX_SUBJECT_LENGTH);
+  const subject = cut(mail.subject, MAX_SUBJECT_LENGTH);
 
   await ingest(server, {
     ...fitted(mail, raw),
