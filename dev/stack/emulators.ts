@@ -57,6 +57,8 @@ export async function startEmulators(context: StackContext): Promise<void> {
       // Otherwise the functions are discovered through a port that is open on every interface.
       FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      // The emulator starts a process for each overlapping call, by default up to fifty.
+      FUNCTIONS_EMULATOR_PARALLEL: '6',
       // Google's libraries would look for a cloud metadata server.
       METADATA_SERVER_DETECTION: 'none',
     },
