@@ -23,10 +23,12 @@ export interface Session {
   administer: <Name extends ActionName>(action: Name, input: Input<Name>) => Promise<Output<Name>>;
 }
 
-function noticeFor(action: ActionName, reason: string): string | null {
-  if (reason === 'expired' || reason === 'disabled') return reason;
-  return reason === 'forbidden' && action === 'company.get' ? 'not-administrator' : null;
-}
+/** The refusals that end a session, and what the sign-in page then says. */
+const NOTICES: Partial<Record<string, string>> = {
+  expired: 'expired',
+  disabled: 'disabled',
+  forbidden: 'not-administrator',
+};
 
 export function startSession(
   { auth, functions }: Pick<Backend, 'auth' | 'functions'>,
@@ -45,7 +47,7 @@ export function startSession(
       try {
         return await callFunction(functions, 'admin', { action, input }, TIMEOUT_MS);
       } catch (error) {
-        const notice = noticeFor(action, reasonOf(error));
+        const notice = NOTICES[reasonOf(error)];
         // A late refusal of an earlier sign-in must not end the present one.
         if (notice && asker && (auth.currentUser ?? asker) === asker) {
           store.setState({ notice });

@@ -67,7 +67,8 @@
   }
 
   .suffix {
-    max-width: 50%;
+    max-width: 60%;
+    font: var(--font-detail);
     padding-right: var(--space-md);
     overflow: hidden;
     text-overflow: ellipsis;

@@ -6,7 +6,7 @@ dialog {
   background: var(--card);
   color: var(--text);
   box-shadow: var(--shadow-lg);
-  scroll-padding-top: 6rem;
+  scroll-padding-block: 6rem;
 
   &::backdrop {
     background: var(--backdrop);
@@ -23,6 +23,14 @@ dialog {
     border-bottom: 1px solid var(--divider);
     background: inherit;
     overflow-wrap: anywhere;
+  }
+
+  .actions {
+    position: sticky;
+    bottom: 0;
+    margin-block: calc(-1 * var(--space-sm));
+    padding-block: var(--space-sm);
+    background: var(--card);
   }
 
   /* A bottom sheet, as in the app. */

@@ -57,16 +57,13 @@
 .shell > main {
   flex: 1;
   min-width: 0;
+  max-width: 84rem;
+  margin-inline: auto;
   padding: var(--space-lg) var(--space-md) var(--space-xxl);
 }
 
-.page {
-  max-width: 50rem;
-  margin: auto;
-
-  &.wide {
-    max-width: 80rem;
-  }
+.page:not(.wide) {
+  max-width: 60rem;
 }
 
 .page-header {

@@ -21,6 +21,10 @@ tr {
 td.tools > div {
   display: flex;
   justify-content: flex-end;
+
+  .badge {
+    margin: var(--space-sm);
+  }
 }
 
 .toolbar {
@@ -81,7 +85,7 @@ td.tools > div {
   }
 
   td.lead {
-    width: 30%;
+    width: 28%;
   }
 
   td.tools {

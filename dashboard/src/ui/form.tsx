@@ -16,6 +16,11 @@ interface FormProps<Values extends FieldValues> {
   children: ReactNode;
 }
 
+/** In a long dialog the buttons are pinned, and what is above them may be out of sight. */
+function reveal(element: HTMLElement | null): void {
+  element?.scrollIntoView({ block: 'nearest' });
+}
+
 export function Form<Values extends FieldValues>({
   form,
   actions,
@@ -38,7 +43,11 @@ export function Form<Values extends FieldValues>({
         }}
       >
         {children}
-        {errors.root?.message && <Banner accent="danger" text={reasonText(errors.root.message)} />}
+        {errors.root?.message && (
+          <div ref={reveal}>
+            <Banner accent="danger" text={reasonText(errors.root.message)} />
+          </div>
+        )}
         <div className="actions">{actions}</div>
       </form>
     </FormProvider>
