@@ -7,13 +7,15 @@ import { phoneLanguage } from '@/platform/phone/language';
 import { browserChatParts } from '../chat/browser-parts';
 import { connectEmulators } from '../emulator-backend';
 import { localPushGateway } from '../push/push-gateway';
-import { portsFrom } from '../stack/addresses';
+import { portsFrom, urlOf } from '../stack/addresses';
 import { createAppProcess } from './app-process';
 import { BrowserDatePicker } from './date-picker';
 import { browserForeground } from './foreground';
 import { handsetName, handsetSettings } from './handset';
 import { browserNetwork, wireUpAirplaneMode } from './network';
 import { browserPermissions } from './permissions';
+import { serveFramingPage } from './remote-control';
+import { followSignInLink } from './sign-in-link';
 import { browserSecrets, browserStorage } from './storage';
 import { audioSystem, callSystem, sipEngine } from './telephony';
 
@@ -24,7 +26,7 @@ const backend = connectEmulators(ports, browserLocalPersistence, handsetName);
 const app = createAppProcess(() => createApp(platform));
 
 const platform: Platform = {
-  ...browserChatParts(ports, backend),
+  ...browserChatParts(),
   backend,
   systemLanguage: phoneLanguage(),
   storage: browserStorage,
@@ -41,5 +43,8 @@ const platform: Platform = {
   DatePicker: BrowserDatePicker,
 };
 
-app.boot();
+void followSignInLink(platform).then(() => {
+  app.boot();
+  serveFramingPage(urlOf(ports.world));
+});
 registerRootComponent(app.Screen);

@@ -1,8 +1,16 @@
 import type { Network } from '@/platform/network';
+import type { Unsubscribe } from '@/platform/subscription';
 import { handsetSettings, onHandsetChange } from './handset';
 
 /** Aborted for as long as airplane mode is on. */
 let radio = new AbortController();
+
+function whenRadioIsOff(cut: () => void): Unsubscribe {
+  const { signal } = radio;
+  if (signal.aborted) cut();
+  signal.addEventListener('abort', cut);
+  return () => signal.removeEventListener('abort', cut);
+}
 
 /** Makes airplane mode real: it breaks off and refuses whatever the page sends. */
 export function wireUpAirplaneMode(): void {
@@ -18,14 +26,23 @@ export function wireUpAirplaneMode(): void {
     const own = init?.signal ?? (input instanceof Request ? input.signal : radio.signal);
     return fetch(input, { ...init, signal: AbortSignal.any([own, radio.signal]) });
   };
+
+  const { send } = XMLHttpRequest.prototype;
+  XMLHttpRequest.prototype.send = function (body) {
+    send.call(this, body);
+    this.addEventListener(
+      'loadend',
+      whenRadioIsOff(() => this.abort()),
+    );
+  };
 }
 
 export function openSocket(url: string, protocol: string): WebSocket {
   const socket = new WebSocket(url, protocol);
-  if (radio.signal.aborted) socket.close();
-  const closed = new AbortController();
-  radio.signal.addEventListener('abort', () => socket.close(), closed);
-  socket.addEventListener('close', () => closed.abort());
+  socket.addEventListener(
+    'close',
+    whenRadioIsOff(() => socket.close()),
+  );
   return socket;
 }
 

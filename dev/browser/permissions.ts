@@ -1,11 +1,6 @@
 import type { PermissionName, Permissions } from '@/platform/permissions';
 import { handsetSettings } from './handset';
-
-async function hasMicrophone(): Promise<boolean> {
-  const stream = await navigator.mediaDevices.getUserMedia({ audio: true }).catch(() => null);
-  stream?.getTracks().forEach((track) => track.stop());
-  return stream !== null;
-}
+import { hasMicrophone } from './sound/has-microphone';
 
 /** The microphone is really asked for. The rest are granted when asked. */
 async function ask(name: PermissionName): Promise<void> {

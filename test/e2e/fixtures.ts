@@ -1,4 +1,11 @@
-import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import {
+  test as base,
+  expect,
+  type BrowserContextOptions,
+  type Frame,
+  type Page,
+} from '@playwright/test';
+import { ALL_GRANTED } from '../../dev/browser/all-granted';
 import type { HandsetSettings } from '../../dev/browser/handset';
 import type { SeededCompany } from '../../dev/seed/company';
 import { urlOf } from '../../dev/stack/addresses';
@@ -8,19 +15,14 @@ import { outsidePhone, type OutsidePhone } from './phone-lab';
 
 export { expect };
 
-const ALL_GRANTED = Object.fromEntries(
-  ['microphone', 'notifications', 'contacts', 'bluetooth', 'background', 'fullScreen'].map(
-    (name) => [name, 'granted'],
-  ),
-);
-
 type Credentials = { login: string; password: string };
 type PhoneOptions = Partial<HandsetSettings> & { browser?: BrowserContextOptions };
 
-export async function signIn(page: Page, { login, password }: Credentials) {
+export async function signIn(page: Page | Frame, { login, password }: Credentials) {
   await page.getByLabel(/^(Login|Логин)$/).fill(login);
-  await page.getByLabel(/^(Password|Пароль)$/).fill(password);
-  await page.keyboard.press('Enter');
+  const field = page.getByLabel(/^(Password|Пароль)$/);
+  await field.fill(password);
+  await field.press('Enter');
 }
 
 export const button = (page: Page, name: string | RegExp) =>

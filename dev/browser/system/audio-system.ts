@@ -4,8 +4,7 @@ import { chooseRoute } from '@/services/audio/choose-route';
 import { BUILT_IN, FAULTY_HEADSET, HEADSETS } from './headsets';
 
 export interface AudioSystemState {
-  /** Null after the device in use has left: the call is silent until the app picks another. */
-  currentId: string | null;
+  currentId: string;
   proximity: boolean;
 }
 
@@ -29,16 +28,16 @@ export function createAudioSystem(
     ...BUILT_IN,
   ];
   const working = (): AudioDevice[] => present().filter(({ id }) => id !== FAULTY_HEADSET);
-  const works = (deviceId: string | null): boolean => working().some(({ id }) => id === deviceId);
+  const works = (deviceId: string): boolean => working().some(({ id }) => id === deviceId);
 
-  function playThrough(currentId: string | null): void {
+  function playThrough(currentId: string): void {
     store.setState({ currentId });
     owner?.({ type: 'devices', devices: present(), currentId });
   }
 
   plugged.subscribe(({ headsets }, before) => {
     const { currentId } = store.getState();
-    if (headsets !== before.headsets) playThrough(works(currentId) ? currentId : null);
+    if (headsets !== before.headsets) playThrough(works(currentId) ? currentId : 'earpiece');
   });
 
   return {

@@ -17,6 +17,8 @@ export interface PlainPhoneState {
   registered: boolean;
   /** `held`: the other side has put this phone on hold. */
   state: 'idle' | 'calling' | 'ringing' | 'connected' | 'held';
+  /** This phone has put the other side on hold. */
+  holding: boolean;
   /** The two numbers of the latest call. */
   from: string | null;
   to: string | null;
@@ -42,6 +44,7 @@ export function createPlainPhone(line: PlainLine, hertz: number): PlainPhone {
   const store = createStore<PlainPhoneState>(() => ({
     registered: false,
     state: 'idle',
+    holding: false,
     from: null,
     to: null,
     digits: '',
@@ -67,25 +70,27 @@ export function createPlainPhone(line: PlainLine, hertz: number): PlainPhone {
       store.setState(({ digits }) => ({ digits: digits + dtmf.tone })),
     );
     if (session && incoming) return fresh.terminate({ status_code: 486 });
-    const [from, to] = [request.from.uri.user, request.to.uri.user];
-    store.setState({ from, to });
     // The second session of a transfer is followed from the first.
     if (session) return;
 
     session = fresh;
-    store.setState({ state: incoming ? 'ringing' : 'calling', digits: '', ending: null });
+    const [from, to] = [request.from.uri.user, request.to.uri.user];
+    store.setState({ state: incoming ? 'ringing' : 'calling', from, to, digits: '', ending: null });
     followSession(fresh, {
-      replaced: (next) => (session = next),
+      replaced(next) {
+        session = next;
+        store.setState({ from: next.local_identity.uri.user, to: next.remote_identity.uri.user });
+      },
       answered(answered) {
         ear.play(soundOf(answered));
-        store.setState({ state: 'connected' });
+        store.setState({ state: 'connected', holding: false });
       },
       heldByRemote: (held) => store.setState({ state: held ? 'held' : 'connected' }),
       ended({ cause }) {
         session = null;
         ear.play(null);
         voice?.getTracks().forEach((track) => track.stop());
-        store.setState({ state: 'idle', ending: cause });
+        store.setState({ state: 'idle', holding: false, ending: cause });
       },
     });
   });
@@ -95,10 +100,14 @@ export function createPlainPhone(line: PlainLine, hertz: number): PlainPhone {
     store,
     call: (number, fromUserName) =>
       void ua.call(number, { fromUserName, mediaStream: (voice = steadyTone(hertz)) }),
-    answer: () => session?.answer({ mediaStream: (voice = steadyTone(hertz)) }),
+    answer() {
+      if (session?.isInProgress()) session.answer({ mediaStream: (voice = steadyTone(hertz)) });
+    },
     hangUp: (status_code = 603) =>
       session?.terminate(store.getState().state === 'ringing' ? { status_code } : {}),
-    setHeld: (held) => void (held ? session?.hold() : session?.unhold()),
+    setHeld(holding) {
+      if (holding ? session?.hold() : session?.unhold()) store.setState({ holding });
+    },
     level: () => ear.level(),
   };
 }

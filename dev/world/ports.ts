@@ -1,0 +1,3 @@
+import { portsFrom } from '../stack/addresses';
+
+export const ports = portsFrom(Number(location.port));

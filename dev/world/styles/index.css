@@ -1,0 +1,5 @@
+@import '../../../dashboard/src/styles/index.css';
+@import './page.css';
+@import './controls.css';
+@import './handset.css';
+@import './system.css';
