@@ -12,7 +12,7 @@ import type { SeededCompany } from './company';
 const MINUTE = 60_000;
 const CUSTOMERS = ['+79165550142', '+79035550117', '+74955550188', '+79215550163', '+79265550129'];
 /** The first is in the dev handset's address book. */
-const OTHERS = ['+74955550117', '+78125550174', '+79995550108', '+73435550151'];
+const OTHERS = ['+74955550117', '+78125550174', '+79995550108'];
 
 type Kind = Pick<LoggedCall, 'direction' | 'result' | 'detail'>;
 const times = (count: number, kind: Kind): Kind[] => Array<Kind>(count).fill(kind);
@@ -82,7 +82,7 @@ export async function seedCalls(ports: Ports, company: SeededCompany): Promise<v
   await Promise.all(
     team.map((user) => {
       const colleagues = team.filter((other) => other !== user).map((other) => other.extension);
-      const numbers = [...CUSTOMERS, ...OTHERS, ...colleagues];
+      const numbers = [...CUSTOMERS, ...CUSTOMERS, ...OTHERS, ...colleagues];
       return writeCalls(emulatorServer(ports).db, user, weekOfCalls(user.extension, numbers));
     }),
   );

@@ -26,7 +26,7 @@ function openCallLog(account: Account): CallLog {
   const { backend, companyId, userId } = account;
   return startCallLog(account, {
     async report(calls) {
-      const deviceId = (await account.saved.kept.read<string>('device-id')) ?? userId;
+      const deviceId = await account.deviceId;
       return account.perform('calls.report', { deviceId, sentAt: Date.now(), calls });
     },
     watch: (filter, ...page) =>

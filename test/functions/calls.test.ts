@@ -126,6 +126,14 @@ test('a missed call stays missed, unless a second phone that was signed in answe
   expect(await rowsOf(anna, 'missed')).toMatchObject([{ result: 'answered', durationSec: 40 }]);
 });
 
+test('a record cannot be rewritten once the facts behind it have expired', async () => {
+  await report([seen('old')]);
+  const legs = await testServer().db.collection('callLegs').where('userId', '==', anna.id).get();
+  await Promise.all(legs.docs.map((leg) => leg.ref.delete()));
+  await report([seen('old', { result: 'answered' })]);
+  expect(await rowsOf(anna, 'old')).toMatchObject([{ result: 'missed' }]);
+});
+
 test('the PBX wins on result and times, even when everything arrives at once', async () => {
   const hook = watchedWebhook(() => {});
   const event = (callId, event, seconds) =>

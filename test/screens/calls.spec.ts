@@ -26,6 +26,8 @@ test('the log, the dialer and a call from ring to end', async ({
 }) => {
   await addCustomerWithPhone(company.id, 'Maria Ivanova', MARIA);
   await addCustomerWithPhone(company.id, LONG_NAME, ANASTASIA);
+  await addCustomerWithPhone(company.id, 'Olga Petrova', '+74955550188');
+  await addCustomerWithPhone(company.id, 'Sergey Morozov', '+79265550129');
   await seedCalls(testPorts(), company);
   const { anna, boris } = company.employees;
   const [page, outside] = await Promise.all([openPhone(anna, { contacts }), openOutside()]);

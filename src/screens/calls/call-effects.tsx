@@ -28,7 +28,7 @@ function useCallScreen(): void {
     if (fresh) return route.show(fresh.direction === 'out' ? 'Dialer' : undefined);
     if (isIdle(state)) return route.remove();
     if (state.ended && (!route.isShown() || state.ringing.length > 0)) {
-      showToast(t(`ended.${endingOf(state.ended)}`), endedAsMeant(state.ended) ? 'info' : 'danger');
+      if (!endedAsMeant(state.ended)) showToast(t(`ended.${endingOf(state.ended)}`), 'danger');
       calls.dismiss();
     }
   });

@@ -40,5 +40,6 @@ export function showCallerNames(parts: NamingParts): Unsubscribe {
   }
 
   const stops = [calls.subscribe(update), contacts.store.subscribe(update)];
+  update();
   return () => stops.forEach((stop) => stop());
 }

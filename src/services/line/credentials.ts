@@ -14,6 +14,7 @@ interface Issued {
 interface CredentialParts {
   secrets: Secrets;
   log: DiagnosticLog;
+  userId: string;
   backoffMs: number[];
   revision(): number;
   fetchAccount(): Promise<SipAccount | null>;
@@ -46,7 +47,8 @@ export function openCredentials(parts: CredentialParts): Credentials {
 
   async function readStored(): Promise<void> {
     stored = decode<Issued>(await secrets.read(SIP_ACCOUNT_SECRET));
-    if (!stored || closed) return;
+    // An iPhone's keychain outlives the app, so the secret may be an earlier user's.
+    if (stored?.account?.userId !== parts.userId || closed) return;
     await parts.deliver(stored.account);
     held = stored;
   }

@@ -10,10 +10,17 @@ beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
 const pass = (ms = 0) => vi.advanceTimersByTimeAsync(ms);
-const withPassword = (password) => ({ username: '101', password }) as any;
+const withPassword = (password) => ({ userId: 'anna', password }) as any;
 const unreachable = () => Promise.reject(new Error('offline'));
 
-async function start({ before, online, answer, locked, model = modelEngine() }: any = {}) {
+async function start({
+  before,
+  online,
+  answer,
+  locked,
+  id = 'anna',
+  model = modelEngine(),
+}: any = {}) {
   const phone = phoneParts({ storage: before?.storage, online });
   const vault = before?.vault ?? new Map();
   const secrets = {
@@ -22,7 +29,7 @@ async function start({ before, online, answer, locked, model = modelEngine() }: 
     remove: async (key) => void vault.delete(key),
   };
   if (locked) secrets.read.mockRejectedValueOnce(new Error('locked'));
-  const me = createStore(() => ({ lineRevision: 1 }));
+  const me = createStore(() => ({ id, lineRevision: 1 }));
   const fetchAccount = vi.fn(answer ?? (async () => withPassword('first')));
   const parts = { ...phone, ...phone.saved, engine: model.engine, secrets, me, fetchAccount };
   const line = startLine({ ...parts, schedule: LINE_SCHEDULE });
@@ -39,6 +46,13 @@ test('the password is kept in secure storage alone, and the next start needs no 
   const { passwords, fetchAccount } = await start({ before, answer: unreachable });
   expect(passwords()).toEqual(['first']);
   expect(fetchAccount).not.toHaveBeenCalled();
+});
+
+test('a secret that another user left in the keychain is never used', async () => {
+  const answer = async () => withPassword('his own');
+  const { passwords, vault } = await start({ before: await start(), id: 'boris', answer });
+  expect(passwords()).toEqual(['his own']);
+  expect([...vault.values()].join()).not.toContain('first');
 });
 
 test('a secret that cannot be read yet is read again, and is not lost', async () => {

@@ -16,7 +16,7 @@ export interface LineParts {
   kept: Shelf;
   foreground: Pick<Foreground, 'subscribe'>;
   network: StoreApi<NetworkState>;
-  me: Pick<StoreApi<{ lineRevision: number }>, 'getState' | 'subscribe'>;
+  me: Pick<StoreApi<{ id: string; lineRevision: number }>, 'getState' | 'subscribe'>;
   log: DiagnosticLog;
   fetchAccount(): Promise<SipAccount | null>;
 }
@@ -68,6 +68,7 @@ export function startLine(parts: LineParts): Line {
 
   const credentials = openCredentials({
     ...parts,
+    userId: me.getState().id,
     backoffMs: schedule.backoffMs,
     revision: () => me.getState().lineRevision,
     deliver,

@@ -11,7 +11,10 @@ import { useCaller } from '../use-caller';
 import { useShortScreen } from '../use-short-screen';
 import { Halo } from './halo';
 
-const LONG_NAME = 18;
+function variantFor({ length }: string, shortScreen: boolean): 'title' | 'headline' | 'display' {
+  if (length > 30) return 'title';
+  return shortScreen || length > 18 ? 'headline' : 'display';
+}
 
 interface PartyProps {
   number: string;
@@ -27,13 +30,13 @@ export function Party({ number, avatar, pulsing, children }: PartyProps): ReactE
   const { t } = useTranslation('calls');
   const navigation = useNavigation();
   const { name, title, detail, card } = useCaller(number);
-  const small = useShortScreen() || title.length > LONG_NAME;
+  const variant = variantFor(title, useShortScreen());
   return (
     <View style={styles.party}>
       {avatar !== null && <Halo name={name ?? ''} size={avatar} pulsing={pulsing} />}
       <Text
         role="heading"
-        variant={small ? 'headline' : 'display'}
+        variant={variant}
         tone="strong"
         centered
         numberOfLines={2}

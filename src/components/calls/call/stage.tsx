@@ -38,7 +38,7 @@ export function Stage({ mood, corner, above, controls, children }: StageProps): 
     <View style={[styles.stage, { backgroundColor: colors.page }]}>
       <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
-          <RadialGradient id="call-glow" cx="50%" cy="18%" r="75%">
+          <RadialGradient id="call-glow" cx="50%" cy="26%" r="70%">
             <Stop offset="0.25" stopColor={glow} />
             <Stop offset="1" stopColor={colors.page} />
           </RadialGradient>

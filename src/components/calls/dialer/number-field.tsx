@@ -39,6 +39,8 @@ const styles = StyleSheet.create({
     padding: 0,
     textAlign: 'center',
     fontWeight: fontWeight.medium,
+    // The caret shows the focus.
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
 });
