@@ -4,7 +4,7 @@ export const MAX_ATTACHMENTS = 5;
 export const MAX_TEXT_LENGTH = 10_000;
 export const MAX_QUOTE_LENGTH = 1000;
 
-export const REACTION_EMOJI = ['👍', '❤️', '😂', '😮', '😢', '🙏'] as const;
+export const REACTION_EMOJI = ['👍', '❤️', '🤣', '🎉', '🤔', '🙏'] as const;
 export type ReactionEmoji = (typeof REACTION_EMOJI)[number];
 
 const PREVIEW_LENGTH = 200;

@@ -4,7 +4,7 @@ import { blobMediaStore, putWithProgress } from '../media/blob-media-store';
 import { browserUnsentFiles, pickBrowserFiles, saveInBrowser } from './files';
 import { browserNotifications } from './notifications';
 
-export function browserChatParts(..._unused: unknown[]): ChatParts & Pick<Platform, 'media'> {
+export function browserChatParts(): ChatParts & Pick<Platform, 'media'> {
   return {
     media: blobMediaStore(putWithProgress),
     pickFiles: pickBrowserFiles,

@@ -2,9 +2,8 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import type { MessagePlace } from '@schemas/actions/chat';
 import { searchWords } from '@schemas/search';
+import { useDebounced } from './use-debounced';
 import { useWorkspace } from './use-services';
-
-const TYPING_PAUSE_MS = 300;
 
 export interface ChatSearch {
   state: 'idle' | 'searching' | 'failed' | 'done';
@@ -25,11 +24,9 @@ export function useChatSearch(
 ): ChatSearch {
   const { perform } = useWorkspace().account;
   const words = searchWords(typed).join(' ');
-  const [{ query, wanted }, setSearch] = useState({ query: '', wanted: 0 });
-  useEffect(() => {
-    const timer = setTimeout(() => setSearch({ query: words, wanted: 0 }), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [words]);
+  const query = useDebounced(words);
+  const [{ wanted, of }, setStep] = useState({ wanted: 0, of: query });
+  if (of !== query) setStep({ wanted: 0, of: query });
 
   const { data, hasNextPage, isFetching, isError, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: ['chat-search', chatId, query],
@@ -64,7 +61,7 @@ export function useChatSearch(
     position,
     found: hits.length,
     more: hasNextPage,
-    step: (by) => setSearch({ query, wanted: position + by }),
+    step: (by) => setStep({ wanted: position + by, of: query }),
     retry: () => void refetch(),
   };
 }

@@ -18,7 +18,12 @@ export function useTeamChat(chatId: string): { chat: TeamChat | undefined; lost:
     items.find(({ id }) => id === chatId),
   );
   const own = useLiveList(useCallback(() => openTeamChat(account, chatId), [account, chatId]));
-  const lost = !listed && own.error?.reason === 'forbidden';
+  const refused = own.error?.reason === 'forbidden';
+  // The list must agree, since a dead sign-in is refused too.
+  useEffect(() => {
+    if (refused) service.chats.retry();
+  }, [refused, service]);
+  const lost = refused && !listed;
   useEffect(() => reportTyping(account, service.drafts, chatId), [account, service, chatId]);
   return { chat: lost ? undefined : (listed ?? own.items[0]), lost };
 }

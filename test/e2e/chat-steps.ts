@@ -49,6 +49,8 @@ export function chatSteps(page: Page, t: Translate = createI18n('en').t as any) 
         const start = area.value.indexOf(part);
         area.setSelectionRange(start, start + part.length);
       }, part);
+      // React reads a selection on the key or mouse event that ends it.
+      await field.press('Shift');
     },
     expectState: (text: string, state: 'pending' | 'sent' | 'read' | 'failed') =>
       expect(

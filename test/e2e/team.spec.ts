@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { playChat } from '../../dev/seed/chat-script';
+import { playChat, say } from '../../dev/seed/chat-script';
 import { KITCHEN_DRAWING } from '../../dev/seed/kitchen-drawing';
 import { urlOf } from '../../dev/stack/addresses';
 import { clientOf } from '../support/client';
@@ -9,6 +9,7 @@ import { testServer } from '../support/company';
 import { testPorts } from '../support/stack';
 import { chatSteps, recordVideo } from './chat-steps';
 import { button, expect, openTab, signIn, test } from './fixtures';
+import { LAPTOP, openWorld, press } from './world';
 
 const MB = 1024 * 1024;
 const photo = {
@@ -34,9 +35,11 @@ async function restart(page: Page, airplane: boolean) {
       state: { ...handset.state, airplane },
     });
   }, airplane);
-  await page.goto('about:blank');
+  const [app, closed] = [urlOf(testPorts().app), `${urlOf(testPorts().app)}/closed`];
+  await page.route(closed, (route) => route.fulfill({ body: 'Closed' }), { times: 1 });
+  await page.goto(closed);
   await page.context().setOffline(false);
-  await page.goto(urlOf(testPorts().app));
+  await page.goto(app);
 }
 
 test('acceptance 10: Create stays disabled until a second member is picked', async ({
@@ -221,13 +224,36 @@ test('a colleague sees the unread count, typing, ticks, reactions, quotes and fi
     await button(boris.page, 'plans.zip 49 MB').click();
     expect(bytes.equals(await readFile(await (await saved).path()))).toBe(true);
   });
+});
 
-  await test.step('a video plays', async () => {
-    await anna.attach('video', await recordVideo(anna.page));
-    await button(anna.page, 'Send').click();
-    await button(boris.page, 'Video: showroom.webm').click();
-    await expect(boris.page.locator('video')).toHaveJSProperty('videoWidth', 300);
+test('a notification opens its chat in a killed app, and a video gives way to a call', async ({
+  company,
+  newPage,
+}) => {
+  const { anna, boris } = company.employees;
+  const chatId = await playChat(testServer(), { members: [anna, boris] });
+  const { app, page, shade, outside, flip } = await openWorld(await newPage(LAPTOP), company);
+  const { name, buffer: content } = await recordVideo(page);
+  const devices = testServer().db.collection('devices').where('userId', '==', anna.id);
+  await expect.poll(async () => (await devices.get()).docs[0]?.get('pushToken')).toBeTruthy();
+
+  await flip('Kill app');
+  await say(testServer(), chatId, {
+    from: boris,
+    text: 'The showroom',
+    file: { type: 'video', name, content },
   });
+  await flip('Shade');
+  await press(shade, /Boris Lebedev.*The showroom/);
+  await press(app, `Video: ${name}`);
+  await expect(app.locator('video')).toHaveJSProperty('videoWidth', 300);
+
+  await expect(app.getByLabel('Line registered')).toBeAttached();
+  await press(outside, 'Call 101');
+  await expect(app.getByRole('button', { name: 'Answer' })).toBeVisible();
+  await expect(app.locator('video')).toHaveCount(0);
+  await press(app, 'Decline');
+  await expect(app.locator('video')).toHaveJSProperty('paused', true);
 });
 
 test('search and replies jump to messages beyond the loaded page, and scrolling loads them too', async ({

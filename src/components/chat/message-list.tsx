@@ -1,6 +1,6 @@
 import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
 import IconMessage from '@tabler/icons-react-native/IconMessage';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { disableMaintenanceNotice, GiftedChat } from 'react-native-gifted-chat';
@@ -19,7 +19,6 @@ import { useScrolling } from './use-scrolling';
 
 disableMaintenanceNotice();
 
-const NEAR_END = 400;
 const FOLLOWS_WITHIN = 80;
 
 export interface ListOptions {
@@ -60,13 +59,15 @@ export function MessageList({
   const me = useMe();
   const { window, searchQuery } = useTimeline();
   const { focus, anchor, hasMore, hasNewer } = window;
-  const { listRef, flashedId, onScrollToIndexFailed } = useScrolling(rows, {
-    focus,
-    firstUnreadId,
-    sentCount,
-  });
-  /** The stretch of history in which the user has scrolled away from the end. */
-  const [awayIn, setAwayIn] = useState<typeof anchor | false>(false);
+  const { listRef, flashedId, awayFromEnd, noteOffset, onScrollToIndexFailed } = useScrolling(
+    rows,
+    {
+      focus,
+      anchor,
+      firstUnreadId,
+      sentCount,
+    },
+  );
   if (rows.length === 0) return <NoRows empty={empty} />;
 
   const litId = searchQuery ? focus?.id : flashedId;
@@ -118,12 +119,11 @@ export function MessageList({
             onReachTop?.();
           },
           onScroll({ contentOffset: { y } }) {
-            setAwayIn(y > NEAR_END && anchor);
-            if (y <= NEAR_END) window.loadNewer();
+            if (noteOffset(y)) window.loadNewer();
           },
         }}
       />
-      {(awayIn === anchor || hasNewer) && (
+      {(awayFromEnd || hasNewer) && (
         <IconButton
           icon={IconChevronDown}
           label={t('timeline.toLatest')}

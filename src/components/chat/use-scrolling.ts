@@ -5,6 +5,7 @@ import type { WindowState } from '@/services/chat/message-window';
 import type { TimelineRow } from './timeline-rows';
 
 const MEASURING_MS = 80;
+const NEAR_END = 400;
 const FLASH_MS = 1800;
 
 interface Scrolling {
@@ -12,16 +13,26 @@ interface Scrolling {
   onScrollToIndexFailed: FlatListProps<TimelineRow>['onScrollToIndexFailed'];
   /** The message that was just jumped to. */
   flashedId: string | undefined;
+  awayFromEnd: boolean;
+  /** Takes the distance from the end, and answers whether that is near. */
+  noteOffset: (offset: number) => boolean;
 }
 
 /** Scrolls to the first unread message, to the target of a jump, and to the end after a send. */
 export function useScrolling(
   rows: TimelineRow[],
-  causes: Pick<WindowState, 'focus'> & { firstUnreadId?: string | null; sentCount: number },
+  causes: Pick<WindowState, 'focus' | 'anchor'> & {
+    firstUnreadId?: string | null;
+    sentCount: number;
+  },
 ): Scrolling {
-  const { focus, firstUnreadId, sentCount } = causes;
+  const { focus, anchor, firstUnreadId, sentCount } = causes;
   const listRef = useRef<FlatList<TimelineRow>>(null);
   const retry = useRef<ReturnType<typeof setTimeout>>(undefined);
+  /** Once the user has gone somewhere, the unread marker no longer pulls them. */
+  const moved = useRef(false);
+  /** The stretch of history in which the user has scrolled away from the end. */
+  const [awayIn, setAwayIn] = useState<typeof anchor | false>(false);
   const [faded, setFaded] = useState<WindowState['focus']>(null);
   const indexOf = (id?: string | null): number => rows.findIndex((row) => row._id === id);
 
@@ -38,12 +49,13 @@ export function useScrolling(
 
   const unreadShown = indexOf(firstUnreadId) >= 0;
   useEffect(() => {
-    if (firstUnreadId && unreadShown) reveal(firstUnreadId);
+    if (firstUnreadId && unreadShown && !moved.current) reveal(firstUnreadId);
   }, [firstUnreadId, unreadShown]);
 
   const focusShown = indexOf(focus?.id) >= 0;
   useEffect(() => {
     if (!focus || !focusShown) return;
+    moved.current = true;
     reveal(focus.id);
     const timer = setTimeout(() => setFaded(focus), FLASH_MS);
     return () => clearTimeout(timer);
@@ -57,6 +69,13 @@ export function useScrolling(
   return {
     listRef: listRef as RefObject<FlatList<TimelineRow>>,
     flashedId: focus === faded ? undefined : focus?.id,
+    awayFromEnd: awayIn === anchor,
+    noteOffset(offset) {
+      const away = offset > NEAR_END;
+      if (away) moved.current = true;
+      setAwayIn(away && anchor);
+      return !away;
+    },
     // Rows differ in height, so one that is not drawn yet is approached by estimate.
     onScrollToIndexFailed({ index, averageItemLength }) {
       listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });

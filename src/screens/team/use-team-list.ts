@@ -45,7 +45,7 @@ export function useTeamList(query: string): { items: TeamListItem[]; list: ListV
 
   function everything(): TeamListItem[] {
     const stranded = [...new Set(failedIn)].filter(
-      (id) => !list.items.some((chat) => chat.id === id),
+      (id) => list.source !== 'none' && !list.items.some((chat) => chat.id === id),
     );
     return [...stranded.map((id) => ({ id, section: 'unsent' as const })), ...chats.map(asItem)];
   }

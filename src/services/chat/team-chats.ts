@@ -6,13 +6,24 @@ import { messageCacheName } from './message-window';
 
 const PAGE_SIZE = 50;
 
+function forgetMessages({ saved, log }: Account, chatId: string): void {
+  saved.cache.remove(messageCacheName([chatId])).catch(log.failure('forgetting a chat'));
+}
+
 /** The user's chats by last activity. */
 export function openTeamChats(account: Account): LiveList<TeamChat> {
-  return openLiveList(account, {
+  const list = openLiveList<TeamChat>(account, {
     cacheName: 'team-chats',
     pageSize: PAGE_SIZE,
     watch: (count, observer) => watchTeamChats(account.backend, account, count, observer),
   });
+  // The saved messages of a chat go when it leaves the list.
+  list.store.subscribe(({ items }, before) => {
+    const listed = new Set(items.map(({ id }) => id));
+    const gone = before.items.filter(({ id }) => !listed.has(id));
+    for (const { id } of gone) forgetMessages(account, id);
+  });
+  return list;
 }
 
 /** One chat, which the list may not hold yet. It fails as `forbidden` once the user is out of it. */
@@ -23,8 +34,7 @@ export function openTeamChat(account: Account, chatId: string): LiveList<TeamCha
       watchTeamChat(account.backend, chatId, {
         next: (chat) => observer.next(chat ? [chat] : []),
         error(error) {
-          const { cache } = account.saved;
-          if (error.reason === 'forbidden') void cache.remove(messageCacheName([chatId]));
+          if (error.reason === 'forbidden') forgetMessages(account, chatId);
           observer.error(error);
         },
       }),

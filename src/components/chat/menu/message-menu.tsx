@@ -5,12 +5,18 @@ import IconRefresh from '@tabler/icons-react-native/IconRefresh';
 import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { previewOf } from '@schemas/message';
+import { describePreview } from '@schemas/push';
 import { Banner } from '@/components/ui/banner';
 import { Icon, type Glyph } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/colors';
+import { space } from '@/constants/tokens';
 import { useWorkspace } from '@/hooks/use-services';
+import { useSettings } from '@/hooks/use-settings';
 import { describeReason } from '@/lib/i18n';
 import { useTimeline } from '../timeline-context';
 import type { ShownMessage } from '../timeline-rows';
@@ -28,6 +34,7 @@ export function MessageMenu({ message, onClose }: MessageMenuProps): ReactElemen
   const { t, i18n } = useTranslation('chat');
   const { outbox } = useWorkspace().chat;
   const { mayReply, reply, authorName } = useTimeline();
+  const [{ language }] = useSettings();
   const copy = useCopy();
   const [quoting, setQuoting] = useState(false);
   const { id, text, sendState, failureReason } = message;
@@ -51,6 +58,9 @@ export function MessageMenu({ message, onClose }: MessageMenuProps): ReactElemen
 
   return (
     <Sheet flush open onClose={onClose} title={authorName(message)}>
+      <Text tone="muted" numberOfLines={2} style={styles.excerpt}>
+        {describePreview(previewOf(message), language)}
+      </Text>
       {sendState === 'failed' && (
         <Banner accent="danger" text={explain(failureReason ?? 'unknown')} />
       )}
@@ -72,3 +82,7 @@ export function MessageMenu({ message, onClose }: MessageMenuProps): ReactElemen
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  excerpt: { marginHorizontal: space.lg, marginTop: space.xs, marginBottom: space.sm },
+});
