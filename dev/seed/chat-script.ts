@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as pause } from 'node:timers/promises';
 import { Timestamp } from 'firebase-admin/firestore';
 import { FORMAT_VERSION } from '@schemas/document';
 import type { Attachment, ReactionEmoji } from '@schemas/message';
 import type { User } from '@schemas/user';
-import { within } from '@/utils/within';
 import { chatHandlers } from '../../functions/src/chat';
 import { messageIndex } from '../../functions/src/chat/message-index';
 import { collection } from '../../functions/src/core/documents';
@@ -11,6 +11,7 @@ import type { Server } from '../../functions/src/core/server';
 import { fileKey } from '../../functions/src/media/file-key';
 
 const TRIGGER_TIMEOUT_MS = 90_000;
+const POLL_MS = 30;
 
 export interface Line {
   from: User;
@@ -33,13 +34,12 @@ export interface ChatScript {
 }
 
 /** The emulator starts a process for each trigger that overlaps another, so each is waited for. */
-export function counted({ db }: Server, messageId: string): Promise<void> {
-  let stop = (): void => undefined;
-  const indexed = new Promise<void>((resolve, reject) => {
-    const entry = messageIndex(db).doc(messageId);
-    stop = entry.onSnapshot(({ exists }) => exists && resolve(), reject);
-  });
-  return within(TRIGGER_TIMEOUT_MS, indexed).finally(() => stop());
+export async function counted({ db }: Server, messageId: string): Promise<void> {
+  const deadline = Date.now() + TRIGGER_TIMEOUT_MS;
+  while (!(await messageIndex(db).doc(messageId).get()).exists) {
+    if (Date.now() > deadline) throw new Error('The trigger did not count a message');
+    await pause(POLL_MS);
+  }
 }
 
 /** Adds a message to a team chat, and returns its id once the server has counted it. */

@@ -141,7 +141,7 @@ export function MessageList({
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   content: { paddingVertical: space.sm },
-  lit: { backgroundColor: colors.infoTint },
+  lit: { paddingBottom: space.xs, marginBottom: -space.xs, backgroundColor: colors.infoTint },
   toLatest: {
     position: 'absolute',
     right: space.md,

@@ -7,6 +7,7 @@ import type { Attachment } from '@schemas/message';
 import { IconDisc } from '@/components/ui/icon';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
+import { palettes } from '@/constants/colors';
 import { radius, space } from '@/constants/tokens';
 import { useFileSize } from '@/hooks/use-attachment';
 import { themedStyles } from '@/lib/theme';
@@ -36,14 +37,24 @@ export function Attachments({ message }: { message: ShownMessage }): ReactElemen
         aria-label={`${t(`files.${file.type}`)}: ${file.name}`}
         onPress={() => navigation.navigate('MediaViewer', { messageId, file })}
         onLongPress={onLongPress}
-        style={[styles.tile, wide ? styles.wide : styles.half]}
+        style={[
+          styles.tile,
+          wide ? styles.wide : styles.half,
+          file.type === 'video' && styles.video,
+        ]}
       >
         {file.type === 'image' ? (
           <Thumbnail messageId={messageId} file={file} />
         ) : (
           <>
             <IconDisc glyph={IconPlayerPlayFilled} fill="primary" size={48} />
-            <Text variant="caption" weight="medium" numberOfLines={1} style={styles.caption}>
+            <Text
+              variant="caption"
+              tone="onFill"
+              weight="medium"
+              numberOfLines={1}
+              style={styles.caption}
+            >
               {sizeOf(file.sizeBytes)} · {file.name}
             </Text>
           </>
@@ -82,6 +93,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.lg,
     backgroundColor: colors.mutedFill,
   },
+  video: { backgroundColor: palettes.dark.card },
   wide: { width: '100%', height: 170 },
   half: { flexBasis: '40%', flexGrow: 1, height: 116 },
   caption: { maxWidth: '100%', paddingHorizontal: space.sm },
