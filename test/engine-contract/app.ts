@@ -20,6 +20,7 @@ export class App {
 
   private readonly network = createStore<NetworkState>(() => ({ online: true, path: 'first' }));
   private readonly me = createStore(() => ({
+    id: USER_ID,
     lineRevision: 0,
     account: null as SipAccount | null,
   }));

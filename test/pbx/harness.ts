@@ -8,6 +8,8 @@ export interface LabHarness extends Harness {
   pbx: Kamailio;
   lab: Lab;
   hosted: HostedEngine;
+  /** A far end that runs the same engine. */
+  secondEngine(): HostedEngine;
 }
 
 export type LabCase = ContractCase<LabHarness>;
@@ -22,6 +24,7 @@ export function labHarness(lab: Lab, host: string[]): LabHarness {
     account: hosted.account,
     pbx: lab.pbx,
     farEnd: () => lab.peer(LINPHONEC),
+    secondEngine: () => new HostedEngine(lab.network, host, lab.farPlace()),
     hearsTone: () => hosted.hearsTone(),
   };
 }

@@ -2,8 +2,10 @@
 import { availableParallelism } from 'node:os';
 import { describe, it } from 'node:test';
 import { CONTRACT_CASES } from '../engine-contract';
+import { ACCOUNT_CASES } from './cases/account-cases';
 import { NETWORK_CASES } from './cases/network-cases';
 import { PBX_CASES } from './cases/pbx-cases';
+import { RANDOM_CASES } from './cases/random-cases';
 import { REFERRAL_CASES } from './cases/referral-cases';
 import { SECURITY_CASES } from './cases/security-cases';
 import { SHADE_CASES } from './cases/shade-cases';
@@ -16,12 +18,14 @@ import { buildSwiftHost } from './swift/build';
 import { CALL_KIT_CASES } from './swift/call-kit-cases';
 
 const CASES = [
+  ...RANDOM_CASES,
   ...NETWORK_CASES,
   ...REFERRAL_CASES,
   ...CONTRACT_CASES,
   ...PBX_CASES,
   ...TRUNK_CASES,
   ...SECURITY_CASES,
+  ...ACCOUNT_CASES,
 ];
 
 const ENGINES: Record<string, { build: () => Promise<string[]>; cases: LabCase[] }> = {

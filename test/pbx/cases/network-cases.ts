@@ -57,8 +57,13 @@ export const NETWORK_CASES: LabCase[] = [
   {
     title: 'a ringing call can be answered after a change of address',
     async run(harness) {
-      const { phone, farEnd } = await pair(harness);
-      const id = await phone.rungBy(farEnd);
+      const farEnd = harness.secondEngine();
+      const [phone, caller] = await Promise.all([
+        Phone.registered(harness),
+        Phone.registered(farEnd),
+      ]);
+      await caller.call({ id: caller.dial(harness.account.username), phase: 'ringback' });
+      const { id } = await phone.call({ phase: 'offered' });
       await roam(harness, phone);
       phone.answer(id);
       await phone.call({ id, phase: 'connected' });

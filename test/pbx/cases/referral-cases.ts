@@ -2,14 +2,12 @@ import assert from 'node:assert/strict';
 import { Phone, reaches } from '../../engine-contract/phone';
 import { hearEachOther } from '../../engine-contract/steps';
 import type { LabCase, LabHarness } from '../harness';
-import { HostedEngine } from '../hosted-engine';
 
 /** A call with a colleague who has the same app, and has just transferred it to a third phone. */
 async function beingTransferred(harness: LabHarness) {
-  const { lab, hosted } = harness;
   const [phone, colleague, target] = await Promise.all([
     Phone.registered(harness),
-    Phone.registered(new HostedEngine(lab.network, hosted.host, lab.farPlace())),
+    Phone.registered(harness.secondEngine()),
     harness.farEnd(),
   ]);
   const colleagueId = colleague.dial(harness.account.username);

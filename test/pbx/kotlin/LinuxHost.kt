@@ -4,7 +4,6 @@ import app.offhook.telephony.engine.EngineHost
 import org.linphone.core.Call
 import org.linphone.core.Core
 import org.linphone.core.CoreListenerStub
-import org.linphone.core.StreamType
 import java.io.File
 import java.util.concurrent.Executors
 import java.util.concurrent.Future
@@ -36,7 +35,8 @@ class LinuxHost(override val journalFile: File, private val microphone: String, 
         core.useFiles = true
         core.playFile = null
         core.recordFile = speaker
-        listeners = listOf(Microphone(microphone), DigitFallback(core.useInfoForDtmf)).onEach(core::addListener)
+        listeners = listOf(Microphone(microphone), DigitFallback(core.useInfoForDtmf), KeyRepair(this))
+        listeners.forEach(core::addListener)
     }
 }
 
@@ -46,18 +46,6 @@ private class Microphone(private val file: String) : CoreListenerStub() {
         if (state != Call.State.StreamsRunning) return
         core.playFile = file
         core.playFile = null
-    }
-}
-
-/**
- * The phone's liblinphone sends INFO digits only where RFC 4733 was not negotiated. Version 5.1
- * sends both, so this chooses for it. In the lab, only an offer without those events has no `fmtp`.
- */
-private class DigitFallback(private val enabledByEngine: Boolean) : CoreListenerStub() {
-    override fun onCallStateChanged(core: Core, call: Call, state: Call.State?, message: String) {
-        if (state != Call.State.StreamsRunning) return
-        val formats = call.remoteParams?.getCustomSdpMediaAttribute(StreamType.Audio, "fmtp")
-        core.useInfoForDtmf = enabledByEngine && formats == null
     }
 }
 

@@ -52,6 +52,7 @@ ${phoneMedia ? `#!define PHONE_MEDIA "${phoneMedia}"` : ''}
 debug=1
 children=1
 tcp_children=1
+loadmodule "stun.so"
 `;
 }
 
