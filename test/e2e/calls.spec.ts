@@ -86,6 +86,11 @@ test('two colleagues hear each other, through mute, hold and a transfer', async 
   await boris.getByRole('radio', { name: 'Number' }).click();
   await boris.getByRole('textbox').fill('+7 903 555-01-99');
   await press(boris, 'Transfer now');
+  await outside.reaches({ state: 'ringing' });
+  await outside.hangUp(486);
+  await see(boris, 'The transfer failed. You are still on the call.');
+  await hear(BORIS_TONE, ANNA_TONE);
+  for (const name of ['Transfer', 'Transfer now']) await press(boris, name);
   await outside.answer();
   await Promise.all([expectTone(anna, OUTSIDE_TONE), expectTone(outside.page, ANNA_TONE)]);
   await outside.reaches({ to: STRANGER });
@@ -254,4 +259,24 @@ test('a call is logged with the server out of reach, and reported after a restar
   await anna.context().setOffline(false);
   await expect(button(anna, 'Call')).toBeEnabled();
   await expectRecords(company.employees.anna, 'in declined');
+});
+
+test('a paused line turns callers away as missed, also after a restart', async ({
+  company,
+  openPhone,
+  openOutside,
+}) => {
+  const [anna, outside] = await Promise.all([openPhone(company.employees.anna), openOutside()]);
+  for (const name of ['Profile', /^Pause my line/, /^For 1 hour/]) await press(anna, name);
+  await expect(button(anna, /Line paused until/)).toBeVisible();
+  await anna.reload();
+  await expect(button(anna, 'Line registered, Paused')).toBeVisible();
+
+  await outside.call('101', STRANGER);
+  await expectLog(anna, `${STRANGER}, Missed`);
+  await press(anna, 'Resume');
+  await lineIsUp(anna);
+  await outside.call('101', STRANGER);
+  await press(anna, 'Decline');
+  await expectRecords(company.employees.anna, 'in declined', 'in missed');
 });
