@@ -1,6 +1,6 @@
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import { collection, one } from '../../functions/src/core/documents';
-import { close, take, transfer } from '../../functions/src/inbox/conversations';
+import { close, markRead, take, transfer } from '../../functions/src/inbox/conversations';
 import { mergeCustomers, saveCustomer } from '../../functions/src/inbox/customers';
 import { handOver } from '../../functions/src/inbox/hand-over';
 import { noteReply } from '../../functions/src/inbox/note-reply';
@@ -32,6 +32,7 @@ async function play(
           : { take, close }[what.does](agent!, at);
       await handOver(db, agent!, conversationId, decide, sentAt);
     } else if (agent) {
+      await markRead(db, agent, conversationId, at);
       const reply = await collection(db, 'messages').add({
         ...PLAIN_MESSAGE,
         companyId: company.id,

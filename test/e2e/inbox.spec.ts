@@ -1,3 +1,4 @@
+import { testServer } from '../support/company';
 import {
   closeAs,
   conversationOf,
@@ -130,6 +131,14 @@ test('acceptance 9: MAX and Unattended list only unattended MAX conversations', 
     await page.mouse.wheel(0, 1500);
     await expect(conversationRows(page, 'Waiting Max')).toBeVisible({ timeout: 300 });
   }).toPass({ intervals: [50] });
+
+  await test.step('the queue can be muted', async () => {
+    await button(page, 'Profile').click();
+    await page.getByRole('switch', { name: 'Mute unattended conversations' }).click();
+    const stored = testServer().db.doc(`preferences/${anna.id}`);
+    await expect.poll(async () => (await stored.get()).get('muteUnattended')).toBe(true);
+    await expect(page.getByRole('switch')).toBeChecked();
+  });
 });
 
 test('a card gathers one person’s channels and calls into one history', async ({

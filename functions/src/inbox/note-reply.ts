@@ -30,7 +30,6 @@ export async function noteReply(db: Firestore, reply: Message): Promise<void> {
         previewAt: Timestamp.fromMillis(reply.sentAt),
         lastMessageAt: Timestamp.fromMillis(Math.max(reply.sentAt, lastMessageAt)),
         unansweredAt: null,
-        unread: 0,
       });
     } else if (status !== 'closed' && unansweredAt !== null && unansweredAt <= reply.sentAt) {
       tx.update(ref, { unansweredAt: await nextQuestionAt(db, reply) });

@@ -8,7 +8,6 @@ import { savePreferences } from '@/api-client/preferences';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { showToast } from '@/components/ui/toast';
-import { space } from '@/constants/tokens';
 import { useErrorText } from '@/hooks/use-error-text';
 import { useWorkspace } from '@/hooks/use-services';
 import { useTheme } from '@/lib/theme';
@@ -28,6 +27,7 @@ export function MuteUnattendedRow(): ReactElement {
   // The choice shows from the tap until the listener reports anything newer.
   const awaited = save.isPending || (save.isSuccess && save.variables.over === stored);
   const muted = !!(awaited ? save.variables : stored[0])?.muteUnattended;
+  const toggle = (): void => save.mutate({ muteUnattended: !muted, over: stored });
 
   return (
     <Row
@@ -35,14 +35,18 @@ export function MuteUnattendedRow(): ReactElement {
       title={t('mute.title')}
       detail={t('mute.hint')}
       leading={<Icon glyph={IconBellOff} size="lg" tone="primary" />}
-      trailing={
+      // The whole row takes a tap, and the switch alone speaks to a screen reader.
+      role={undefined}
+      accessible={false}
+      tabIndex={-1}
+      onPress={toggle}
+      action={
         <Switch
           aria-label={t('mute.title')}
           value={muted}
-          hitSlop={space.md}
           thumbColor={colors.onFill}
           trackColor={{ true: colors.green, false: colors.muted }}
-          onValueChange={(muteUnattended) => save.mutate({ muteUnattended, over: stored })}
+          onValueChange={toggle}
         />
       }
     />

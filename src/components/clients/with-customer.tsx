@@ -1,7 +1,8 @@
 import IconUserOff from '@tabler/icons-react-native/IconUserOff';
-import { useCallback, type ReactElement } from 'react';
+import { createContext, useCallback, useContext, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Customer } from '@schemas/customer';
+import type { RefusalError } from '@/api-client/refusal-error';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
@@ -15,6 +16,16 @@ interface WithCustomerProps extends CustomerKey {
   children: (customer: Customer) => ReactElement;
 }
 
+const ReloadCard = createContext<(() => void) | null>(null);
+
+/** A conversation that is refused has changed hands. The card, read afresh, says into whose. */
+export function useReloadCardIfRefused(error: RefusalError | null): void {
+  const reload = useContext(ReloadCard);
+  useEffect(() => {
+    if (error?.reason === 'forbidden') reload?.();
+  }, [error, reload]);
+}
+
 /** Draws a screen about a customer once their card is here, and stands in for it until then. */
 export function WithCustomer({ by, id, children }: WithCustomerProps): ReactElement {
   const { t } = useTranslation('inbox');
@@ -24,7 +35,7 @@ export function WithCustomer({ by, id, children }: WithCustomerProps): ReactElem
   const [customer] = list.items;
   // The rules refuse a card that does not exist.
   const isGone = list.error?.reason === 'forbidden' || (list.source === 'server' && !customer);
-  if (customer && !isGone) return children(customer);
+  if (customer && !isGone) return <ReloadCard value={list.retry}>{children(customer)}</ReloadCard>;
 
   function standIn(): ReactElement {
     if (isGone)

@@ -29,16 +29,17 @@ export function AgentChart({ stats, days }: { stats: CallStats[]; days: Days }):
   const [{ byId }, nameOf] = [useDirectory(), useEmployeeName()];
   const [order, setOrder] = useState<(typeof ORDERS)[number]>('busiest');
   const [unfolded, setUnfolded] = useState(false);
-  const isLarge = stats.length > FOLDED;
+  const hasLeft = ({ agentId }: CallStats): boolean => byId.get(agentId)?.active === false;
   const most = Math.max(...stats.map(total));
 
   const bars = stats
+    .filter((agent) => total(agent) > 0 || !hasLeft(agent))
     .map((agent): Bar => {
       const name = nameOf(agent.agentId);
-      const hasLeft = byId.get(agent.agentId)?.active === false;
-      return { ...agent, name: hasLeft ? t('chart.deactivated', { name }) : name };
+      return { ...agent, name: hasLeft(agent) ? t('chart.deactivated', { name }) : name };
     })
     .sort((a, b) => COMPARE[order](a, b) || COMPARE.name(a, b));
+  const isLarge = bars.length > FOLDED;
 
   return (
     <View role="group" aria-label={t('chart.label')} style={styles.chart}>

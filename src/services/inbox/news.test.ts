@@ -5,7 +5,7 @@ const row = (id, at, changes = {}): any => ({
   id,
   status: 'unattended',
   turn: { type: 'queued', messageId: `${id}-first` },
-  preview: { messageId: `${id}-${at}` },
+  preview: { messageId: `${id}-${at}`, authorType: 'customer' },
   previewAt: at,
   lastMessageAt: at,
   unread: 1,

@@ -13,7 +13,8 @@ function newsOf(conversation: ClientConversation, known?: ClientConversation): I
   if (turned && turn.type === 'transferred' && lastMessageAt > previewAt) {
     return [{ kind: 'transferred', messageId: turn.messageId, conversation }];
   }
-  const wrote = unread > 0 && preview.messageId !== known?.preview.messageId;
+  const isUnread = unread > 0 && preview.authorType === 'customer';
+  const wrote = isUnread && preview.messageId !== known?.preview.messageId;
   return wrote ? [{ kind: 'message', messageId: preview.messageId, conversation }] : [];
 }
 

@@ -4,6 +4,7 @@ import { useLiveList } from '@/hooks/use-live-list';
 import { useOnScreen } from '@/hooks/use-on-screen';
 import { useOnline, useWorkspace } from '@/hooks/use-services';
 import type { Thread } from '@/hooks/use-threads';
+import { useReloadCardIfRefused } from '../with-customer';
 
 /** A thread's conversation, while the user may read it. What they see of it is marked read. */
 export function useConversation(thread: Thread | undefined): ClientConversation | undefined {
@@ -13,7 +14,9 @@ export function useConversation(thread: Thread | undefined): ClientConversation 
     () => inbox.history.conversation(conversationId),
     [inbox, conversationId],
   );
-  const [conversation] = useLiveList(open).items;
+  const { items, error } = useLiveList(open);
+  const [conversation] = items;
+  useReloadCardIfRefused(error);
 
   const [onScreen, online] = [useOnScreen(), useOnline()];
   const isReader = [null, account.userId].includes(conversation?.assigneeId ?? null);

@@ -4,6 +4,7 @@ import { useLiveList } from '@/hooks/use-live-list';
 import { useMessageWindow, type WindowView } from '@/hooks/use-message-window';
 import { useWorkspace } from '@/hooks/use-services';
 import { messageCacheName } from '@/services/chat/message-window';
+import { useReloadCardIfRefused } from '../with-customer';
 
 /** The rules read the user and each conversation of a query, and may read ten documents. */
 const MOST_MERGED = 9;
@@ -17,6 +18,7 @@ export function useHistory(
   const ids = conversationIds.slice(0, MOST_MERGED);
   const messages = useMessageWindow('client', ids);
   const calls = useLiveList(useCallback(() => history.calls(customerId), [history, customerId]));
+  useReloadCardIfRefused(messages.error);
   const cacheName = messageCacheName(ids);
   useEffect(() => history.noteCopy(cacheName), [history, cacheName]);
 
