@@ -1,4 +1,6 @@
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
+import { FORMAT_VERSION } from '@schemas/document';
+import { channelLinks } from '../../functions/src/channels/links';
 import { collection, one } from '../../functions/src/core/documents';
 import { close, markRead, take, transfer } from '../../functions/src/inbox/conversations';
 import { mergeCustomers, saveCustomer } from '../../functions/src/inbox/customers';
@@ -45,7 +47,14 @@ async function play(
       });
       await noteReply(db, one(await reply.get())!);
     } else {
-      await customerWrites(db, { ...sender, text: what, at });
+      const { messageId } = await customerWrites(db, { ...sender, text: what, at });
+      const { companyId, channel, address, subject } = sender;
+      // A reply by mail takes its subject and thread from here.
+      const mail = subject ? { id: `<${messageId}@example.com>`, subject, references: [] } : null;
+      const link = { companyId, channel, address, conversationId, mail, at: sentAt };
+      await channelLinks(db)
+        .doc(messageId)
+        .set({ v: FORMAT_VERSION, direction: 'in', providerIds: [], ...link });
     }
   }
   return conversationId;

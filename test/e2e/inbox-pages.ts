@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 /** Screens under the top one stay in the page, hidden. */
 export const shown = (page: Page, text: string | RegExp) =>
@@ -9,6 +9,14 @@ export const conversationRows = (page: Page, hasText?: string) =>
 
 export const composer = (page: Page) =>
   page.getByRole('textbox', { name: /^(Message|Сообщение)$/ });
+
+/** Turns the wheel where the mouse is, as a list loads page after page. */
+export function scrollUntil(target: Locator, step: number) {
+  return expect(async () => {
+    await target.page().mouse.wheel(0, step);
+    await expect(target).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [50], timeout: 40_000 });
+}
 
 /** Keeps the page's requests for a server action back until the returned function is called. */
 export async function holdAction(page: Page, action: string) {

@@ -7,7 +7,7 @@ import {
   storedConversation,
 } from '../support/inbox';
 import { button, expect, openTab, test } from './fixtures';
-import { composer, conversationRows, holdAction, shown } from './inbox-pages';
+import { composer, conversationRows, holdAction, scrollUntil, shown } from './inbox-pages';
 
 test('acceptance 7: of two agents who take an e-mail, the second sees "Already taken"', async ({
   company,
@@ -127,10 +127,7 @@ test('acceptance 9: MAX and Unattended list only unattended MAX conversations', 
 
   for (const name of ['MAX', 'E-mail', 'All']) await toggle(name);
   await rows.first().hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 1500);
-    await expect(conversationRows(page, 'Waiting Max')).toBeVisible({ timeout: 300 });
-  }).toPass({ intervals: [50] });
+  await scrollUntil(conversationRows(page, 'Waiting Max'), 1500);
 
   await test.step('the queue can be muted', async () => {
     await button(page, 'Profile').click();
@@ -149,7 +146,11 @@ test('a card gathers one person’s channels and calls into one history', async 
   await storeCalls(anna, [{ remoteNumber: '+79165550142', result: 'missed' }]);
   await storeCalls(boris, [{ remoteNumber: '89165550142' }]);
   await customerSays(company, { channel: 'email', address: 'masha@example.com', text: 'By mail' });
-  await customerSays(company, { channel: 'max', name: 'Маша', text: 'By MAX' });
+  const { conversationId } = await customerSays(company, {
+    channel: 'max',
+    name: 'Маша',
+    text: 'By MAX',
+  });
   const page = await openPhone(anna);
   const field = (name) => page.getByRole('textbox', { name, exact: true });
   const search = field('Search by name, phone or e-mail');
@@ -184,4 +185,12 @@ test('a card gathers one person’s channels and calls into one history', async 
   for (const text of ['By mail', 'By MAX', 'Missed call', 'Boris Lebedev']) {
     await expect(shown(page, text)).toBeVisible();
   }
+
+  await test.step('messages behind more than a page of calls are still reached', async () => {
+    const { customerId } = await storedConversation(conversationId);
+    await storeCalls(boris, Array(25).fill({ customerId, direction: 'out' }));
+    await expect(shown(page, 'Outgoing call')).toBeVisible();
+    await page.getByRole('log').hover();
+    await scrollUntil(shown(page, 'By mail'), -600);
+  });
 });

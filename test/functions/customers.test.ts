@@ -1,10 +1,12 @@
 import { beforeAll, expect, it } from 'vitest';
 import { customerQueryTokens } from '@schemas/customer-search';
+import { watchCustomerCalls } from '@/api-client/customer-calls';
 import {
   fetchCustomerByPhoneKey,
   watchCustomerOf,
   watchCustomersByToken,
 } from '@/api-client/customers';
+import { watchMessages } from '@/api-client/messages';
 import { collection, one } from '../../functions/src/core/documents';
 import { sweepInbox } from '../../functions/src/inbox';
 import { setOwner } from '../../functions/src/inbox/contacts';
@@ -57,6 +59,8 @@ it('links everyone’s past calls to a number’s card, and lets go when the num
   expect(await ownersOf(calls)).toEqual([id]);
   expect(await ownersOf(elsewhere)).toEqual([null]);
   expect(await fetchCustomerByPhoneKey(backend, company.id, '165550142')).toMatchObject({ id });
+  const card = { companyId: company.id, id };
+  expect(await firstReport((to) => watchCustomerCalls(backend, card, 20, to))).toHaveLength(20);
 
   await edit(id, { phones: [] });
   expect(await ownersOf(calls)).toEqual([null]);
@@ -150,6 +154,15 @@ it('merges two cards, keeping every identity, call and assignee', async () => {
     );
     expect(found.map(({ id }) => id)).toContain(customerId);
   }
+});
+
+it('reads nine conversations as one timeline within what the rules may look up', async () => {
+  const written = await Promise.all(Array.from({ length: 9 }, () => customerSays(company)));
+  const conversationIds = written.map(({ conversationId }) => conversationId);
+  const timeline = firstReport((to) =>
+    watchMessages(backend, { kind: 'client', conversationIds }, { before: null }, 30, to),
+  );
+  expect(await timeline).toHaveLength(9);
 });
 
 it('keeps what a colleague changed while the form was open', async () => {

@@ -50,8 +50,10 @@ export function AgentBar({ name, stats, most, onPress }: AgentBarProps): ReactEl
   const { t } = useTranslation('supervisor');
   const { colors } = useTheme();
   const { accepted, missed } = stats;
-  const share = (count: number): number =>
-    count && Math.max(THINNEST, (count / most) * (100 - THINNEST - GAP));
+  const share = (count: number): number => count && Math.max(THINNEST, (100 * count) / most);
+  const gap = accepted && missed && GAP;
+  const green = Math.min(share(accepted), 100 - (missed && THINNEST) - gap);
+  const red = Math.min(share(missed), 100 - green - gap);
   const bar = { height: BAR_HEIGHT, rx: radius.sm };
 
   return (
@@ -76,13 +78,8 @@ export function AgentBar({ name, stats, most, onPress }: AgentBarProps): ReactEl
         </View>
         <Svg width="100%" height={BAR_HEIGHT}>
           <Rect {...bar} width="100%" fill={colors.divider} />
-          <Rect {...bar} width={`${share(accepted)}%`} fill={colors.green} />
-          <Rect
-            {...bar}
-            x={`${accepted && share(accepted) + GAP}%`}
-            width={`${share(missed)}%`}
-            fill={colors.red}
-          />
+          <Rect {...bar} width={`${green}%`} fill={colors.green} />
+          <Rect {...bar} x={`${green + gap}%`} width={`${red}%`} fill={colors.red} />
         </Svg>
       </View>
       <Icon glyph={IconChevronRight} tone="muted" />

@@ -25,10 +25,10 @@ function Tile({
       aria-label={`${label}: ${value}`}
       style={[styles.tile, { backgroundColor }]}
     >
-      <Text variant="headline" weight="bold" tone={accent}>
+      <Text variant="headline" weight="bold" tone={accent} numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
-      <Text variant="caption" weight="medium" tone={accent}>
+      <Text variant="caption" weight="medium" tone={accent} centered>
         {label}
       </Text>
     </View>
@@ -58,12 +58,12 @@ export function Totals({ stats }: { stats: CallStats[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, padding: space.md },
+  tiles: { flexDirection: 'row', gap: space.sm, padding: space.md },
   tile: {
-    flexGrow: 1,
-    minWidth: '28%',
+    flex: 1,
     alignItems: 'center',
-    padding: space.sm,
+    paddingHorizontal: space.xxs,
+    paddingTop: space.sm,
     paddingBottom: space.md,
     borderRadius: radius.lg,
   },

@@ -25,5 +25,3 @@ export const clientScreens: Screens<ClientRoutes> = {
   AddNumber: { component: AddNumberScreen },
   MergeCustomers: { component: MergeCustomersScreen },
 };
-
-export const ClientEffects = (): null => null;

@@ -32,6 +32,9 @@ export function ThreadChips({
       {threads.length > 1 && (
         <View role="radiogroup" aria-label={t('timeline.replyIn')}>
           <ChipRow>
+            <Text aria-hidden variant="detail" tone="muted" style={styles.lead}>
+              {t('timeline.replyIn')}
+            </Text>
             {threads.map(({ id, channel, label }) => (
               <Chip
                 key={id}
@@ -61,5 +64,6 @@ const useStyles = themedStyles((colors) => ({
     borderBottomColor: colors.border,
     backgroundColor: colors.card,
   },
+  lead: { paddingLeft: space.xs },
   hidden: { paddingHorizontal: space.lg, paddingVertical: space.xs },
 }));

@@ -38,7 +38,8 @@ export function TransferSheet({ conversationId, ...sheet }: TransferSheetProps):
     transfer.mutate({ conversationId, toUserId: id, note }, { onSuccess });
   }
 
-  const footer = (
+  // Until someone is picked, the search needs all the room that the keyboard leaves.
+  const footer = to && (
     <>
       <Text aria-hidden variant="detail" weight="medium">
         {t('transfer.note')}
@@ -59,9 +60,9 @@ export function TransferSheet({ conversationId, ...sheet }: TransferSheetProps):
       )}
       <Button
         label={t('menu.transfer')}
-        disabled={!to || tooLong}
+        disabled={tooLong}
         busy={transfer.isPending}
-        onPress={() => to && send(to)}
+        onPress={() => send(to)}
       />
     </>
   );
