@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { certificatesSchema, hostSchema } from './pbx-settings';
+import { orBlank } from './typed-text';
 
 const MAX_ORIGINS = 50;
 
@@ -57,23 +59,14 @@ const typedNumber = (most: number, reason: string): z.ZodType<number, string> =>
 export const emailSettingsSchema = z.strictObject({
   address: mailboxSchema,
   senderName: z.string().trim().min(1).max(100),
-  host: z
-    .string()
-    .trim()
-    .toLowerCase()
-    .max(253)
-    .regex(/^[a-z0-9-]+(\.[a-z0-9-]+)*$/),
+  host: hostSchema,
   // Cloud Functions cannot connect to port 25.
   port: typedNumber(65_535, 'port').refine((port) => port !== 25, 'port-25'),
   security: z.enum(['tls', 'starttls']),
   username: z.string().trim().min(1).max(254),
   /** Empty keeps the stored one. */
   password: z.string().max(500),
-  caCertificate: z
-    .string()
-    .trim()
-    .max(20_000)
-    .regex(/^$|-----BEGIN CERTIFICATE-----/),
+  caCertificate: orBlank(certificatesSchema),
   /** The largest mail that the server takes. */
   maxMegabytes: typedNumber(150, 'megabytes'),
 });

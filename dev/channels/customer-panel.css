@@ -1,6 +1,7 @@
 .customer-panel {
   display: grid;
-  grid-template: auto 520px / minmax(0, 1fr);
+  flex: 1;
+  grid-template: auto minmax(26rem, 1fr) / minmax(0, 1fr);
   gap: 12px;
   color: var(--text);
   font-size: 14px;
@@ -22,11 +23,11 @@
   [aria-pressed='true'],
   form button {
     background: var(--channel);
-    color: var(--onFill);
+    color: var(--on-fill);
   }
   iframe,
   .customer-thread {
-    box-sizing: border-box;
+    contain: size;
     width: 100%;
     height: 100%;
     overflow: hidden;
@@ -38,7 +39,7 @@
     grid-template-columns: repeat(3, 1fr);
     padding: 2px;
     border-radius: 8px;
-    background: var(--mutedFill);
+    background: var(--muted-fill);
   }
   .customer-thread {
     display: grid;
@@ -72,7 +73,7 @@
     &[data-own='true'] {
       align-self: end;
       background: var(--channel);
-      color: var(--onFill);
+      color: var(--on-fill);
     }
     a {
       color: inherit;

@@ -1,8 +1,9 @@
 import { useState, type CSSProperties, type ReactElement } from 'react';
 import { CHANNELS, type Channel } from '@schemas/conversation';
-import { fills, palettes, type Colors } from '@/constants/colors';
+import { fills } from '@/constants/colors';
 import type { Ports } from '../stack/addresses';
 import { demoSiteUrl } from './addresses';
+import './customer-panel.css';
 import { CustomerThread } from './customer-thread';
 
 const TABS = {
@@ -10,13 +11,6 @@ const TABS = {
   max: { label: 'MAX', fill: fills.violet },
   email: { label: 'E-mail', fill: fills.orange },
 };
-
-const COLORS = Object.fromEntries(
-  Object.entries(palettes.light).map(([name, light]) => [
-    `--${name}`,
-    `light-dark(${light}, ${palettes.dark[name as keyof Colors]})`,
-  ]),
-);
 
 /** Plays a customer of the company on each of the three channels. */
 export function CustomerPanel({
@@ -27,11 +21,10 @@ export function CustomerPanel({
   companyId: string;
 }): ReactElement {
   const [shown, setShown] = useState<Channel>('web');
-  const style = { ...COLORS, '--channel': TABS[shown].fill } as CSSProperties;
+  const style = { '--channel': TABS[shown].fill } as CSSProperties;
 
   return (
     <div className="customer-panel" style={style}>
-      <link rel="stylesheet" href={new URL('./customer-panel.css', import.meta.url).href} />
       <div className="customer-tabs" role="group" aria-label="Channel">
         {CHANNELS.map((channel) => (
           <button key={channel} aria-pressed={channel === shown} onClick={() => setShown(channel)}>

@@ -1,11 +1,12 @@
 import { expect, test } from 'vitest';
 import { botTokenOf, SMTP_PASSWORD } from '../../dev/channels/addresses';
 import { standInCertificate } from '../../dev/channels/outside';
-import { HOST } from '../../dev/stack/addresses';
+import { NORTHLINE } from '../../dev/seed/plans';
+import { HOST, urlOf } from '../../dev/stack/addresses';
 import { sweepChannels } from '../../functions/src/channels';
 import { testChannel } from '../../functions/src/channels/check';
 import { unsubscribe } from '../../functions/src/channels/max/subscription';
-import { readSettings } from '../../functions/src/channels/settings';
+import { readSettings, writeSettings } from '../../functions/src/channels/settings';
 import { channelCompany, rawMail } from '../support/channels';
 import { clientOf } from '../support/client';
 import { testServer } from '../support/company';
@@ -76,9 +77,14 @@ test('the mail test names a wrong password and a certificate that is trusted onl
   expect(await company.post('email', rawMail({}), { 'X-Offhook-Secret': secret })).toBe(200);
 });
 
-test('the website test says when the home page lacks the script of this company', async () => {
-  const company = await channelCompany();
-  expect(await testChannel(testServer(), company.id, 'web')).toMatchObject({
-    kind: 'script-missing',
-  });
+test("the website test looks for the company's own script in the home page", async () => {
+  const server = testServer();
+  async function problemOf(companyId) {
+    await writeSettings(server.db, companyId, {
+      web: { origins: [urlOf(testPorts().site)] },
+    }).commit();
+    return testChannel(server, companyId, 'web');
+  }
+  expect(await problemOf(NORTHLINE.id)).toBeNull();
+  expect(await problemOf(NORTHLINE.id.slice(0, -1))).toMatchObject({ kind: 'script-missing' });
 });

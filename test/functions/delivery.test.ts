@@ -1,5 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { afterClientMessage, sweepChannels } from '../../functions/src/channels';
 import { drain } from '../../functions/src/channels/delivery/drain';
 import { append } from '../../functions/src/channels/delivery/queue';
@@ -12,7 +12,7 @@ const UNCONFIRMED = { state: 'unconfirmed', reason: null };
 const failed = (reason) => ({ state: 'failed', reason });
 
 /** A customer has written, and Anna has the conversation. */
-async function conversationOn(channel, { expect }) {
+async function conversationOn(channel) {
   const company = await channelCompany();
   const customer = company.customer(channel);
   const { conversationId } = customer;
@@ -77,9 +77,9 @@ function deferred() {
   return { promise: new Promise((done) => (resolve = done)), resolve };
 }
 
-describe.concurrent.each(['max', 'email'])('a reply by %s', (channel) => {
-  test('goes out once and in order, though its triggers come twice and backwards', async (context) => {
-    const { company, reply, received, settles } = await conversationOn(channel, context);
+describe.each(['max', 'email'])('a reply by %s', (channel) => {
+  test('goes out once and in order, though its triggers come twice and backwards', async () => {
+    const { company, reply, received, settles } = await conversationOn(channel);
     const ids = [];
     for (const text of ['One', 'Two', 'Three'])
       ids.push(await reply({ text, delivery: DELIVERED }));
@@ -93,8 +93,8 @@ describe.concurrent.each(['max', 'email'])('a reply by %s', (channel) => {
     expect((await received()).map(({ text }) => text)).toEqual(['One', 'Two', 'Three']);
   });
 
-  test('is retried by itself only while the provider certainly has not taken it', async (context) => {
-    const { customer, reply, received, settles, retry } = await conversationOn(channel, context);
+  test('is retried by itself only while the provider certainly has not taken it', async () => {
+    const { customer, reply, received, settles, retry } = await conversationOn(channel);
     const outcomes = [
       ['Busy twice', ['busy', 'busy'], DELIVERED],
       ['Always busy', Array(4).fill('busy'), failed('unreachable')],
@@ -117,8 +117,8 @@ describe.concurrent.each(['max', 'email'])('a reply by %s', (channel) => {
     ]);
   });
 
-  test('is sent once after a crash before the send, even if the first worker wakes up', async (context) => {
-    const talk = await conversationOn(channel, context);
+  test('is sent once after a crash before the send, even if the first worker wakes up', async () => {
+    const talk = await conversationOn(channel);
     const crash = await crashWorker(
       talk,
       async (id) => (await talk.company.message(id)).delivery.state === 'sending',
@@ -132,8 +132,8 @@ describe.concurrent.each(['max', 'email'])('a reply by %s', (channel) => {
     expect(await talk.received()).toHaveLength(1);
   });
 
-  test('is not sent again after a crash after the send, and says that it may not have arrived', async (context) => {
-    const talk = await conversationOn(channel, context);
+  test('is not sent again after a crash after the send, and says that it may not have arrived', async () => {
+    const talk = await conversationOn(channel);
     const crash = await crashWorker(talk, async () => (await talk.received()).length > 0);
     const next = await talk.reply({ text: 'Anything else?' });
     await talk.settles(next, { state: 'queued', reason: null });
@@ -144,8 +144,8 @@ describe.concurrent.each(['max', 'email'])('a reply by %s', (channel) => {
     expect((await talk.received()).map(({ text }) => text)).toEqual(['Yes', 'Anything else?']);
   });
 
-  test('quotes only what the customer has seen here, and sends no file of another conversation', async (context) => {
-    const { company, reply, received, settles } = await conversationOn(channel, context);
+  test('quotes only what the customer has seen here, and sends no file of another conversation', async () => {
+    const { company, reply, received, settles } = await conversationOn(channel);
     const other = company.customer('email', 'oleg@post.example');
     await other.write({
       name: 'Oleg',
@@ -166,99 +166,109 @@ describe.concurrent.each(['max', 'email'])('a reply by %s', (channel) => {
   });
 });
 
-test.concurrent(
-  'MAX gets a long reply with files in parts within its limits, and a retry repeats none',
-  async (context) => {
-    const { company, customer, question, reply, received, settles, retry } = await conversationOn(
-      'max',
-      context,
-    );
-    const text = 'Дуб и орех. '.repeat(500).trim();
-    const files = [
-      textFile('смета.txt', 'Sum'),
-      textFile('a.png', 'Picture', 'image/png'),
-      textFile('b.mp4', 'Film', 'video/mp4'),
-    ];
-    await customer.failNext(null, 'refuse');
-    const id = await reply({ text, files, replyToId: (await company.messages())[0].id });
-    await settles(id, failed('blocked'));
-    await retry(id);
-    await settles(id);
+test('MAX gets a long reply with files in parts within its limits, and a retry repeats none', async () => {
+  const { company, customer, question, reply, received, settles, retry } =
+    await conversationOn('max');
+  const text = 'Дуб и орех. '.repeat(500).trim();
+  const files = [
+    textFile('смета.txt', 'Sum'),
+    textFile('a.png', 'Picture', 'image/png'),
+    textFile('b.mp4', 'Film', 'video/mp4'),
+  ];
+  await customer.failNext(null, 'refuse');
+  const id = await reply({ text, files, replyToId: (await company.messages())[0].id });
+  await settles(id, failed('blocked'));
+  await retry(id);
+  await settles(id);
 
-    const parts = await received();
-    expect(parts.map((part) => part.text).join('')).toBe(text);
-    expect(parts.flatMap((part) => part.files)).toEqual(files);
-    expect(parts[0].replyToId).toBe(question.id);
+  const parts = await received();
+  expect(parts.map((part) => part.text).join('')).toBe(text);
+  expect(parts.flatMap((part) => part.files)).toEqual(files);
+  expect(parts[0].replyToId).toBe(question.id);
 
-    await customer.write({ name: 'Lena', text: 'This one', replyToId: parts[2].id });
-    expect((await company.messages()).at(-1)).toMatchObject({ text: 'This one', replyToId: id });
-  },
-);
+  await customer.write({ name: 'Lena', text: 'This one', replyToId: parts[2].id });
+  expect((await company.messages()).at(-1)).toMatchObject({ text: 'This one', replyToId: id });
+});
 
-test.concurrent(
-  'mail stays one thread with one subject both ways, also when the answer comes from an alias',
-  async (context) => {
-    const { company, question, reply, received, settles } = await conversationOn('email', context);
-    const firstId = await reply({ text: 'Yes' });
-    await settles(firstId);
-    const [first] = await received();
-    expect(first).toMatchObject({
-      subject: 'Re: Стол',
-      replyToId: question.id,
-      references: [question.id],
-    });
+test('mail stays one thread with one subject both ways, also when the answer comes from an alias', async () => {
+  const { company, question, reply, received, settles } = await conversationOn('email');
+  const firstId = await reply({ text: 'Yes' });
+  await settles(firstId);
+  const [first] = await received();
+  expect(first).toMatchObject({
+    subject: 'Re: Стол',
+    replyToId: question.id,
+    references: [question.id],
+  });
 
-    const answer = {
-      From: 'e.vetrova@work.example',
-      'Message-ID': '<2@work.example>',
-      Subject: 'RE: Re: Стол',
-    };
-    await company.post(
-      'email',
-      rawMail({ ...answer, 'In-Reply-To': first.id, References: `${question.id} ${first.id}` }),
-    );
-    expect((await company.messages()).at(-1)).toMatchObject({
-      authorType: 'customer',
-      replyToId: firstId,
-    });
-    expect(await company.stored('clientConversations')).toHaveLength(1);
+  const answer = {
+    From: 'e.vetrova@work.example',
+    'Message-ID': '<2@work.example>',
+    Subject: 'RE: Re: Стол',
+  };
+  await company.post(
+    'email',
+    rawMail({ ...answer, 'In-Reply-To': first.id, References: `${question.id} ${first.id}` }),
+  );
+  expect((await company.messages()).at(-1)).toMatchObject({
+    authorType: 'customer',
+    replyToId: firstId,
+  });
+  expect(await company.stored('clientConversations')).toHaveLength(1);
 
-    await settles(await reply({ text: 'Tomorrow' }));
-    expect((await received())[1]).toMatchObject({
-      subject: 'Re: Стол',
-      replyToId: '<2@work.example>',
-      references: [question.id, first.id, '<2@work.example>'],
-    });
+  await settles(await reply({ text: 'Tomorrow' }));
+  expect((await received())[1]).toMatchObject({
+    subject: 'Re: Стол',
+    replyToId: '<2@work.example>',
+    references: [question.id, first.id, '<2@work.example>'],
+  });
 
-    await company.post(
-      'email',
-      rawMail({ From: 'stranger@post.example', 'In-Reply-To': question.id }),
-    );
-    expect((await company.messages()).at(-1)).toMatchObject({ replyToId: null, quote: null });
-    expect(await company.stored('clientConversations')).toHaveLength(2);
-  },
-);
+  await company.post(
+    'email',
+    rawMail({ From: 'stranger@post.example', 'In-Reply-To': question.id }),
+  );
+  expect((await company.messages()).at(-1)).toMatchObject({ replyToId: null, quote: null });
+  expect(await company.stored('clientConversations')).toHaveLength(2);
+});
 
-test.concurrent(
-  'a bounce marks the reply as not delivered, and an oversized mail is never sent',
-  async (context) => {
-    const { company, customer, reply, received, settles, retry } = await conversationOn(
-      'email',
-      context,
-    );
-    await customer.failNext('bounce');
-    const id = await reply({ text: 'Yes' });
-    await settles(id, failed('bounced'));
+test('a bounce marks the reply as not delivered, and an oversized mail is never sent', async () => {
+  const { company, customer, reply, received, settles, retry } = await conversationOn('email');
+  await customer.failNext('bounce');
+  const id = await reply({ text: 'Yes' });
+  await settles(id, failed('bounced'));
 
-    const [{ maxReplyBytes }] = await company.stored('clientConversations');
-    await settles(
-      await reply({ files: [textFile('big.bin', 'x'.repeat(maxReplyBytes * 1.02))] }),
-      failed('too-large'),
-    );
-    expect((await company.message(id)).delivery).toEqual(failed('bounced'));
+  const [{ maxReplyBytes }] = await company.stored('clientConversations');
+  await settles(
+    await reply({ files: [textFile('big.bin', 'x'.repeat(maxReplyBytes * 1.02))] }),
+    failed('too-large'),
+  );
+  expect((await company.message(id)).delivery).toEqual(failed('bounced'));
 
-    await retry(id);
-    await settles(id);
-    expect(await received()).toMatchObject([{ text: 'Yes' }]);
-  },
-);
+  await retry(id);
+  await settles(id);
+  expect(await received()).toMatchObject([{ text: 'Yes' }]);
+});
+
+test('a reply on a disconnected channel fails, and a push tells the assignee', async () => {
+  const { company, reply, settles } = await conversationOn('max');
+  const server = testServer();
+  const userId = company.employees.anna.id;
+  const device = {
+    companyId: company.id,
+    userId,
+    pushToken: 'token',
+    language: 'ru',
+    reportedAt: Timestamp.now(),
+  };
+  await server.db.doc(`devices/${userId}_phone`).set(device);
+  await server.db.doc(`channelSettings/${company.id}`).update({ max: null });
+  const messageId = await reply({ text: 'Yes', delivery: DELIVERED });
+  await server.db.doc(`messages/${messageId}`).update({ delivery: null });
+
+  const send = vi.fn();
+  await afterClientMessage({ ...server, push: { send } }, await company.message(messageId));
+  await settles(messageId, failed('not-configured'));
+  expect(send.mock.calls).toMatchObject([
+    ['token', { userId, messageId, title: 'Lena', body: 'Ответ не доставлен' }],
+  ]);
+});

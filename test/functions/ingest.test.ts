@@ -107,10 +107,11 @@ test('an edit in MAX arrives once, as news that quotes the first wording', async
   const edit = (text) =>
     company.post('max', maxUpdate(7, { mid: 'mid.1', text }, {}, 'message_edited'));
   await company.post('max', maxUpdate(7, { mid: 'mid.1', text: 'Five chairs' }));
-  for (const text of ['Five chairs', 'Six chairs', 'Six chairs']) await edit(text);
+  for (const text of ['Five chairs', 'Six chairs', 'Six chairs', 'Five chairs']) await edit(text);
   expect(await company.messages()).toMatchObject([
     { text: 'Five chairs' },
     { text: 'Six chairs', quote: 'Five chairs' },
+    { text: 'Five chairs' },
   ]);
 });
 

@@ -16,8 +16,9 @@ async function findScript(server: Server, companyId: string, origin: string): Pr
     maxBytes: 5_000_000,
     timeoutMs: 15_000,
   });
-  if (!body.includes(endpointUrl(server, 'webChat', companyId)))
-    throw new ChannelError('script-missing', origin);
+  const url = endpointUrl(server, 'webChat', companyId);
+  const isThere = [...'"\' >'].some((attributeEnd) => body.includes(url + attributeEnd));
+  if (!isThere) throw new ChannelError('script-missing', origin);
 }
 
 async function check(

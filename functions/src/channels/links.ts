@@ -18,6 +18,8 @@ export interface ChannelLink extends Pick<ClientConversation, 'companyId' | 'cha
   providerIds: string[];
   at: number;
   mail?: MailThread | null;
+  /** The latest wording of a message that its customer has edited. */
+  edit?: { text: string; editedAt: number };
   /** Of a reply. A new try carries on after these. */
   partsSent?: number;
   /** A customer's files that are still to be fetched, and when to try next. */

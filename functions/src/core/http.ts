@@ -47,7 +47,10 @@ export function parseJson<Schema extends z.ZodType>(
 ): z.output<Schema> {
   let json: unknown;
   try {
-    json = JSON.parse(body.toString());
+    // JSON can spell half a character, which Firestore cannot store.
+    json = JSON.parse(body.toString(), (_key, value: unknown) =>
+      typeof value === 'string' ? value.replace(/\p{Cs}/gu, '\uFFFD') : value,
+    );
   } catch {
     throw new HttpRefusal(400, 'The body is not JSON');
   }

@@ -42,6 +42,7 @@ function fileOf({ filename, mimeType, content }: Attachment): FileContent {
 async function textOfHtml(html: string): Promise<string> {
   const { convert } = await import('html-to-text');
   const asWritten = { uppercase: false };
+  const ownLine = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
   return convert(html, {
     wordwrap: false,
     limits: { maxDepth: 300, maxInputLength: html.length },
@@ -50,12 +51,7 @@ async function textOfHtml(html: string): Promise<string> {
       ...[1, 2, 3, 4, 5, 6].map((level) => ({ selector: `h${level}`, options: asWritten })),
       { selector: 'a', options: { hideLinkHrefIfSameAsText: true } },
       // Cells would run together, and a phone has no room for columns.
-      { selector: 'tr', format: 'block', options: { leadingLineBreaks: 1, trailingLineBreaks: 1 } },
-      ...['td', 'th'].map((selector) => ({
-        selector,
-        format: 'inlineSurround',
-        options: { prefix: ' ', suffix: ' ' },
-      })),
+      ...['td', 'th'].map((selector) => ({ selector, format: 'block', options: ownLine })),
     ],
   });
 }

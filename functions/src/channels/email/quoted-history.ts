@@ -3,7 +3,7 @@ const RULE = /^\s*[-_]{5,}\s*$/;
 const ORIGINAL = /^\s*-{2,} ?(original message|исходное сообщение) ?-{2,}\s*$/i;
 const FORWARDED = /forwarded message|(пересылаем|перенаправленн|переадресованн)\S+ сообщени/i;
 const FROM_HEADER = /^\*?(from|от|кому):/i;
-const NEXT_HEADER = /^\*?(sent|date|subject|отправлено|дата|тема):/i;
+const NEXT_HEADER = /^\*?(sent|subject|отправлено|тема):/i;
 /** "On 2 April Anna wrote:", in any language: it ends in a colon and holds an address or the verb. */
 const ATTRIBUTION = /(@|wrote|писал|пишет).*:\s*$/i;
 const LONGEST_MARKER = 300;
@@ -16,7 +16,7 @@ function headerBlockStart(lines: string[]): number {
     (line, index) =>
       ORIGINAL.test(line) ||
       (FROM_HEADER.test(line) &&
-        lines.slice(index + 1, index + 4).some((next) => NEXT_HEADER.test(next))),
+        lines.slice(index + 1, index + 6).some((next) => NEXT_HEADER.test(next))),
   );
   return start < 0 ? lines.length : start;
 }

@@ -2,7 +2,7 @@ import { collection, one } from '../../core/documents';
 import { sha256 } from '../../core/secrets';
 import type { Server } from '../../core/server';
 import { ingest, messageIdOf } from '../ingest';
-import { findLink } from '../links';
+import { channelLinks, findLink } from '../links';
 import type { ChannelSettings } from '../settings';
 import { parseUpdate } from './update';
 
@@ -13,26 +13,25 @@ export async function receiveUpdate(
 ): Promise<void> {
   const update = parseUpdate(raw);
   if (!update) return;
-  const { id, mid, userId, parentMid, isEdit, ...content } = update;
+  const { id, mid, userId, parentMid, editedAt, ...content } = update;
   const from = { companyId, channel: 'max', address: userId } as const;
   const keyOf = (...facts: string[]): string => sha256(facts.join('\n')).slice(0, 32);
   const key = keyOf(id);
 
   const messages = collection(server.db, 'messages');
-  const original = isEdit ? one(await messages.doc(messageIdOf({ from, key })).get()) : null;
-  if (!original) {
+  const original = editedAt ? one(await messages.doc(messageIdOf({ from, key })).get()) : null;
+  if (!editedAt || !original) {
     const parent = await findLink(server.db, companyId, parentMid);
     await ingest(server, { ...content, from, key, providerId: mid, replyToId: parent?.id });
-  } else if (content.text && content.text !== original.text) {
-    // An agent may have acted on the first wording, so an edit arrives as news that quotes it.
-    const { name, text } = content;
-    await ingest(server, {
-      from,
-      name,
-      text,
-      files: [],
-      key: keyOf(id, text),
-      replyToId: original.id,
-    });
+    return;
   }
+
+  const { name, text } = content;
+  const link = channelLinks(server.db).doc(original.id);
+  const latest = one(await link.get())?.edit ?? { text: original.text, editedAt: 0 };
+  if (!text || text === latest.text || editedAt < latest.editedAt) return;
+  // An agent may have acted on the first wording, so an edit arrives as news that quotes it.
+  const news = { from, name, text, files: [], replyToId: original.id };
+  await ingest(server, { ...news, key: keyOf(id, String(editedAt), text) });
+  await link.update({ edit: { text, editedAt } });
 }

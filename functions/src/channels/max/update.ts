@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { timeSchema } from '@schemas/document';
 import { HttpRefusal, parseJson } from '../../core/http';
 import type { RemoteFile } from '../ingest';
 
@@ -30,7 +31,7 @@ const body = z.object({
 });
 
 const messageUpdate = z.object({
-  timestamp: z.number().optional(),
+  timestamp: timeSchema.optional(),
   message: z.object({
     sender: z
       .object({
@@ -64,7 +65,7 @@ interface MaxMessage extends Content {
   name: string;
   writtenAt: number | undefined;
   parentMid: string | undefined;
-  isEdit: boolean;
+  editedAt: number | null;
 }
 
 function contentOf(bodies: z.output<typeof body>[]): Content {
@@ -123,6 +124,6 @@ export function parseUpdate(raw: Buffer): MaxMessage | null {
     userId: sender.user_id,
     name: fullName || sender.name || sender.username || '',
     parentMid: link?.type === 'reply' ? link.message.mid : undefined,
-    isEdit: type === 'message_edited',
+    editedAt: type === 'message_edited' ? (timestamp ?? Date.now()) : null,
   };
 }

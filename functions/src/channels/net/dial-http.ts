@@ -20,7 +20,7 @@ export interface HttpAnswer {
   body: Buffer;
 }
 
-export function trusting(ca: string | undefined): { ca?: string[] } {
+export function trusting(ca?: string | null): { ca?: string[] } {
   return ca ? { ca: [...rootCertificates, ca] } : {};
 }
 

@@ -1,0 +1,26 @@
+import { expect, test } from 'vitest';
+import { mailboxSchema, webSettingsSchema } from './channel-settings';
+
+test('sites typed in any usual way become the origins that a browser reports', () => {
+  const origins =
+    ' Example.com\r\nhttps://example.com/shop/?a=1, http://localhost:3000;мебель.рф\n';
+  expect(webSettingsSchema.parse({ origins }).origins).toEqual([
+    'https://example.com',
+    'http://localhost:3000',
+    'https://xn--90ahbyb4h.xn--p1ai',
+  ]);
+});
+
+test.each(['', '*.example.com', 'ftp://example.com', 'help@example.com'])(
+  '%j is no site',
+  (origins) => {
+    expect(webSettingsSchema.safeParse({ origins }).success).toBe(false);
+  },
+);
+
+test.each(['a@b.example\r\nBcc: c@d.example', 'a@b.example, c@d.example', 'nobody'])(
+  '%j is no mailbox',
+  (typed) => {
+    expect(mailboxSchema.safeParse(typed).success).toBe(false);
+  },
+);
