@@ -228,6 +228,16 @@ test('airplane mode cuts everything off, and a push waits until it ends', async 
   await expectRegistered(company, '101');
   expect(await reachable()).toBe(2);
 
+  await test.step('a call falls silent with no network, and comes back with it', async () => {
+    await world.takeCall();
+    await flip('Airplane');
+    await expect(app.getByRole('status')).toHaveText('Reconnecting…');
+    await Promise.all([expectTone(app, null), expectTone(world.page, null)]);
+    await flip('Airplane');
+    await world.hearEachOther();
+    await press(world.outside, 'Hang up');
+  });
+
   await test.step("after a change of employee, the last one's pushes ring nothing", async () => {
     await press(app, 'Profile');
     await press(app, 'Sign out');
