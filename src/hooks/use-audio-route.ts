@@ -9,19 +9,14 @@ import { useWorkspace } from './use-services';
 interface CallRoute {
   /** Where the system says that the call plays. */
   route: AudioRoute;
-  /** That device as the user knows it: a headset's own name, or its kind. */
-  name: string;
   speakerOn: boolean;
   toggleSpeaker: () => void;
 }
 
 export function useAudioRoute(): CallRoute {
-  const { t } = useTranslation('audio');
   const { store, toggleSpeaker } = useWorkspace().audio;
-  const device = useStore(store, currentDevice);
-  const route = device?.route ?? 'earpiece';
-  const name = device?.name ?? t(`routes.${route}`);
-  return { route, name, speakerOn: route === 'speaker', toggleSpeaker };
+  const route = useStore(store, currentDevice)?.route ?? 'earpiece';
+  return { route, speakerOn: route === 'speaker', toggleSpeaker };
 }
 
 /** Says so, on whatever screen is open, when a headset's link does not come up. */
