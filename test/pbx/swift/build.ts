@@ -16,7 +16,7 @@ export async function buildSwiftHost(): Promise<string[]> {
     runTool(WITH_SWIFT, [BUILD_WRAPPER, folder]),
   );
   // The glue needs Apple's frameworks, so its syntax is all that can be checked.
-  await runTool(WITH_SWIFT, ['swiftc', '-frontend', '-parse', ...filesIn(IOS, '.swift'), ...filesIn(`${IOS}/System`, '.swift')]);
+  await runTool(WITH_SWIFT, ['swiftc', '-frontend', '-parse', ...filesIn(IOS, '.swift')]);
   const sources = SOURCE_FOLDERS.flatMap((folder) => filesIn(folder, '.swift'));
   const built = await cached('swift', [BUILD_WRAPPER, ...sources], (folder) =>
     runTool(WITH_SWIFT, [

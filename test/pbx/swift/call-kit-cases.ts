@@ -134,7 +134,7 @@ export const CALL_KIT_CASES: LabCase[] = [
       await callKit.does(`push ${id} ${farEnd.number}`);
       await callKit.does('push-for-another other-call 100');
       await callKit.hears('ring 2', 'unanswered 2', 'ring 3', 'unanswered 3');
-      assert.equal((await harness.engine.snapshot()).journal.length, 1);
+      assert.equal(phone.eventsOf('ended').length, 1);
     },
   },
   {
