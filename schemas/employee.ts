@@ -57,26 +57,26 @@ export function canSupervise({ role, active }: Pick<User, 'role' | 'active'>): b
 }
 
 const UNIQUE_FIELDS = ['login', 'extension', 'sipUser'] as const;
-type UniqueValues = Partial<Pick<EmployeeDetails, (typeof UNIQUE_FIELDS)[number]>>;
+export type UniqueValues = Partial<Pick<EmployeeDetails, (typeof UNIQUE_FIELDS)[number]>>;
+
+export function uniqueEntries(values: UniqueValues): [keyof UniqueValues, string][] {
+  return UNIQUE_FIELDS.flatMap((field) => (values[field] ? [[field, values[field]]] : []));
+}
 
 /** The logins, extensions and SIP users that are in use in a company. */
 export class TakenValues {
   private readonly keys = new Set<string>();
 
-  constructor(holders: UniqueValues[] = []) {
+  constructor(holders: UniqueValues[]) {
     for (const holder of holders) this.add(holder);
   }
 
   add(holder: UniqueValues): void {
-    for (const field of UNIQUE_FIELDS) {
-      if (holder[field]) this.keys.add(`${field} ${holder[field]}`);
-    }
+    for (const entry of uniqueEntries(holder)) this.keys.add(entry.join());
   }
 
   clash(wanted: UniqueValues): Required<Refusal> | null {
-    const field = UNIQUE_FIELDS.find(
-      (name) => wanted[name] && this.keys.has(`${name} ${wanted[name]}`),
-    );
+    const [field] = uniqueEntries(wanted).find((entry) => this.keys.has(entry.join())) ?? [];
     return field ? { reason: 'in-use', field } : null;
   }
 }
