@@ -39,6 +39,7 @@ const platform: Platform = {
   systemCalls: callSystem.systemCalls,
   audioDevices: audioSystem.audioDevices,
   push: localPushGateway(ports, browserStorage, () => app.wake()),
+  notify: async (title, body) => void new Notification(title, { body }),
   shareText: (text) => navigator.clipboard.writeText(text),
   DatePicker: BrowserDatePicker,
 };

@@ -29,7 +29,7 @@ export async function followSignInLink(platform: Platform): Promise<void> {
     const user = await admit(platform.backend, login, link.get('password') ?? '');
     const owner = await readOwner(platform.storage);
     if (owner?.userId !== user.id) await reinstall(platform, Number(link.get('tone')) || null);
-    await saveOwner(platform.storage, { userId: user.id, user });
+    await saveOwner(platform.storage, { state: 'open', userId: user.id, user });
   } catch (error) {
     // The app then starts at its own sign-in screen.
     console.warn(`${login} was not signed in: ${reasonOf(error)}`);

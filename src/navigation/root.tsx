@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useStore } from 'zustand';
+import { CrashGuard } from '@/components/ui/crash-guard';
 import { ToastHost } from '@/components/ui/toast';
 import { palettes } from '@/constants/colors';
 import { usePhone, WorkspaceContext } from '@/hooks/use-services';
@@ -34,7 +35,9 @@ export function Root(): ReactElement {
             {session.phase === 'signed-out' && <SignInScreen notice={session.notice} />}
             {session.phase === 'signed-in' && (
               <WorkspaceContext value={session.workspace}>
-                <SignedIn />
+                <CrashGuard>
+                  <SignedIn />
+                </CrashGuard>
               </WorkspaceContext>
             )}
             <ToastHost />

@@ -31,6 +31,8 @@ export interface Platform extends ChatParts {
   push: PushGateway | null;
   /** Null until the operator hands in their own. */
   media: MediaStore | null;
+  /** Leaves a notification about the app itself. */
+  notify(title: string, body: string): Promise<void>;
   /** Opens the system's share sheet. */
   shareText(text: string): Promise<void>;
   DatePicker: DatePicker;

@@ -1,3 +1,5 @@
+import { catchUpListeners } from '@/api-client/users';
+import { within } from '@/utils/within';
 import { startAudio, type Audio } from './audio';
 import { startCalling, type Calling } from './calling';
 import { startChat, type Chat } from './chat';
@@ -5,6 +7,8 @@ import { startDeviceReport, type DeviceReport } from './device/device-report';
 import { startDirectory, type Directory } from './directory/directory';
 import { startInbox, type Inbox } from './inbox';
 import type { Account } from './session/account';
+
+const CATCH_UP_MS = 10_000;
 
 /** Every service of a signed-in employee. It starts without React, for the task with no screen. */
 export interface Workspace {
@@ -38,6 +42,10 @@ export function startWorkspace(account: Account): Workspace {
         calling.sync().catch(account.log.failure('syncing calls')),
         chat.sync().catch(account.log.failure('syncing messages')),
       ]);
+      // Android stops timers after the task, and Firestore needs them to deliver anything.
+      if (!account.network.getState().online) return;
+      const listened = catchUpListeners(account.backend, account.userId);
+      await within(CATCH_UP_MS, listened).catch(account.log.failure('catching up'));
     },
   };
 }

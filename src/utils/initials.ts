@@ -9,6 +9,6 @@ export function initialsOf(name: string): string {
 
 /** A name keeps its colour everywhere. */
 export function avatarFill(name: string): Fill {
-  const sum = [...name].reduce((total, letter) => total + letter.charCodeAt(0), 0);
+  const sum = [...name].reduce((total, letter) => (total * 31 + letter.charCodeAt(0)) % 1009, 0);
   return AVATAR_FILLS[sum % AVATAR_FILLS.length] ?? 'neutral';
 }

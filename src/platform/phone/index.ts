@@ -8,6 +8,7 @@ import { PhoneDatePicker } from './date-picker';
 import { phoneForeground } from './foreground';
 import { phoneLanguage } from './language';
 import { phoneNetwork } from './network';
+import { notifyOnPhone } from './notify';
 import { phonePermissions } from './permissions';
 import { phoneSecrets } from './secrets';
 import { phoneSipEngine } from './sip-engine';
@@ -26,6 +27,7 @@ export const phoneParts = {
   sipEngine: phoneSipEngine,
   systemCalls: phoneSystemCalls,
   audioDevices: phoneAudioDevices,
+  notify: notifyOnPhone,
   DatePicker: PhoneDatePicker,
   async shareText(message: string): Promise<void> {
     await Share.share({ message });

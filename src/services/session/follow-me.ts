@@ -1,8 +1,8 @@
+import type { User } from '@schemas/user';
 import { watchUser } from '@/api-client/users';
 import { keepWatching } from '../live/keep-watching';
 import type { Account } from './account';
 import { saveOwner } from './saved-owner';
-import type { User } from '@schemas/user';
 
 /** Brings a changed role or extension to the running app, and notices when access ends. */
 export function followMe(account: Account): void {
@@ -14,7 +14,9 @@ export function followMe(account: Account): void {
       next(user) {
         if (!user) return;
         account.me.setState(user, true);
-        saveOwner(platform.storage, { userId, user }).catch(log.failure('saving the profile'));
+        saveOwner(platform.storage, { state: 'open', userId, user }).catch(
+          log.failure('saving the profile'),
+        );
       },
       error: log.failure('following the profile'),
     },

@@ -10,12 +10,12 @@ import { openAccount } from './account';
 import { admit } from './admit';
 import { followMe } from './follow-me';
 import { readOwner, saveOwner } from './saved-owner';
-import { eraseStored, lock, wipe } from './wipe';
+import { clearForNewcomer, lock, revokePush, wipe } from './wipe';
 
 /** Why the app signed out by itself. */
 export type SignOutNotice = 'disabled' | 'erased' | 'expired';
 
-export type SessionState =
+type SessionState =
   | { phase: 'starting' }
   | { phase: 'signed-out'; notice: SignOutNotice | null }
   | { phase: 'signed-in'; workspace: Workspace };
@@ -36,23 +36,28 @@ export function startSession(phone: Phone): Session {
   const inTurn = createSerial();
   /** Whose data is on the phone. A new object for each sign-in, so a late answer can be told. */
   let holder: { userId: string; close?: () => Promise<void> } | null = null;
+  let restored = false;
 
   function open(user: User): void {
     const { account, close } = openAccount(phone, user, () => void checkStanding());
     holder = { userId: user.id, close };
+    restored = true;
     followMe(account);
     store.setState({ phase: 'signed-in', workspace: startWorkspace(account) }, true);
+  }
+
+  function showSignIn(notice: SignOutNotice | null): void {
+    store.setState({ phase: 'signed-out', notice }, true);
   }
 
   async function leave(notice: SignOutNotice | null): Promise<void> {
     if (!holder) return;
     const { userId, close } = holder;
-    holder = null;
+    holder = notice === 'expired' ? { userId } : null;
     log.note(`signed out: ${notice ?? 'by the user'}`);
     await close?.();
     await (notice === 'expired' ? lock(phone, userId) : wipe(phone)).catch(log.failure('wiping'));
-    if (notice === 'expired') holder = { userId };
-    store.setState({ phase: 'signed-out', notice }, true);
+    showSignIn(notice);
   }
 
   // Every listener is refused at once when access ends, and one question answers them all.
@@ -65,37 +70,59 @@ export function startSession(phone: Phone): Session {
     if (over) await inTurn(async () => (holder === asked ? leave(standing) : undefined));
   });
 
-  // The saved account opens without the network, which Auth's own start-up would wait for.
-  const started = inTurn(async () => {
+  /** Opens the saved account without the network, which Auth's own start-up would wait for. */
+  async function openSaved(): Promise<void> {
+    if (restored) return;
     const [owner] = await Promise.all([
-      readOwner(storage).catch(log.failure('reading the account')),
+      readOwner(storage),
       settings.load().catch(log.failure('reading the settings')),
       permissions.refresh(),
     ]);
-    if (owner?.user) return open(owner.user);
-    holder = owner ? { userId: owner.userId } : null;
-    store.setState({ phase: 'signed-out', notice: owner ? 'expired' : null }, true);
+    if (owner?.state === 'open') return open(owner.user);
+    if (owner?.state === 'wiping') await wipe(phone);
+    if (owner?.state === 'locked') holder = { userId: owner.userId };
+    restored = true;
+    showSignIn(holder && 'expired');
+  }
+
+  // An iPhone's storage cannot be read before its first unlock, so a failure is tried again.
+  const restore = (): Promise<void> =>
+    inTurn(openSaved).catch((error: unknown) => {
+      log.failure('opening the saved account')(error);
+      showSignIn(null);
+    });
+
+  void restore().then(() => onSessionLost(backend.auth, () => void checkStanding()));
+  platform.foreground.subscribe((active) => {
+    if (active) void restore();
   });
-  void started.then(() => onSessionLost(backend.auth, () => void checkStanding()));
+
+  // A sign-out with no network could not revoke the push token.
+  const revokeIfSignedOut = (): void =>
+    void inTurn(async () => (restored && !holder?.close ? revokePush(phone) : undefined));
+  revokeIfSignedOut();
+  phone.network.subscribe(({ online }) => {
+    if (online) revokeIfSignedOut();
+  });
 
   return {
     store,
     signIn: (login, password) =>
       inTurn(async () => {
         if (store.getState().phase === 'signed-in') return;
+        const owner = await readOwner(storage);
         const user = await admit(backend, login, password);
-        if (holder?.userId !== user.id) await eraseStored(phone);
-        await saveOwner(storage, { userId: user.id, user });
+        if (owner?.userId !== user.id) await clearForNewcomer(phone);
+        await saveOwner(storage, { state: 'open', userId: user.id, user });
         // A wipe took the stored settings along, and the ones in use should outlast a restart.
         await settings.change({});
         open(user);
       }),
     signOut: () => inTurn(() => leave(null)),
     async sync() {
-      await started;
-      await checkStanding();
+      await restore();
       const state = store.getState();
-      if (state.phase === 'signed-in') await state.workspace.sync();
+      await Promise.all([checkStanding(), state.phase === 'signed-in' && state.workspace.sync()]);
     },
   };
 }

@@ -14,7 +14,7 @@ export interface Shelf {
 export interface SavedData {
   /** What exists nowhere else, such as unsent messages. A write that fails rejects. */
   kept: Shelf;
-  /** Copies of the server's data. They never fail, and are dropped when `kept` needs the room. */
+  /** Copies of the server's data. They never fail, and are dropped when storage is full. */
   cache: Shelf;
   /** Waits for the writes under way and ignores later ones, so nothing outlives a wipe. */
   close(): Promise<void>;
@@ -27,27 +27,35 @@ async function keysUnder(storage: KeyValueStorage, prefix: string): Promise<stri
   return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
-export async function removeUnder(storage: KeyValueStorage, prefix: string): Promise<void> {
-  const keys = await keysUnder(storage, prefix);
+export async function dropCaches(storage: KeyValueStorage): Promise<void> {
+  const keys = await keysUnder(storage, CACHE);
   if (keys.length > 0) await storage.multiRemove(keys);
 }
 
-export function dropCaches(storage: KeyValueStorage): Promise<void> {
-  return removeUnder(storage, CACHE);
+/** When storage is full, the caches go and the write is tried once more. */
+export function storeMakingRoom(
+  storage: KeyValueStorage,
+  key: string,
+  text: string,
+): Promise<void> {
+  return storage.setItem(key, text).catch(async () => {
+    await dropCaches(storage);
+    await storage.setItem(key, text);
+  });
 }
 
 export function openSavedData(storage: KeyValueStorage): SavedData {
   let open = true;
 
-  function shelf(prefix: string, whenFull: (key: string, text: string) => Promise<void>): Shelf {
+  function shelf(prefix: string): Shelf {
     const inTurn = createSerial();
     const change = (task: () => Promise<void>): Promise<void> =>
       open ? inTurn(task) : Promise.resolve();
     return {
       read: (name) => inTurn(async () => decode(await storage.getItem(prefix + name))),
       write(name, value) {
-        const [key, text] = [prefix + name, encode(value)];
-        return change(() => storage.setItem(key, text).catch(() => whenFull(key, text)));
+        const text = encode(value);
+        return change(() => storeMakingRoom(storage, prefix + name, text));
       },
       remove: (...names) =>
         change(async () => {
@@ -60,15 +68,16 @@ export function openSavedData(storage: KeyValueStorage): SavedData {
     };
   }
 
-  const kept = shelf(KEPT, async (key, text) => {
-    await dropCaches(storage);
-    await storage.setItem(key, text);
-  });
-  const cache = shelf(CACHE, () => Promise.resolve());
+  const kept = shelf(KEPT);
+  const cache = shelf(CACHE);
 
   return {
     kept,
-    cache: { ...cache, read: <Value>(name: string) => cache.read<Value>(name).catch(() => null) },
+    cache: {
+      ...cache,
+      read: <Value>(name: string) => cache.read<Value>(name).catch(() => null),
+      write: (name, value) => cache.write(name, value).catch(() => undefined),
+    },
     async close() {
       const lastInLine = [kept.remove(), cache.remove()];
       open = false;

@@ -1,0 +1,120 @@
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { fetchStanding } from '@/api-client/users';
+import { memoryStorage } from '../../../test/support/memory-storage';
+import { createPhone } from '../phone';
+import { startSession } from './session';
+
+vi.mock('@/api-client/backend', () => ({ reconnect: async () => {} }));
+vi.mock('@/api-client/documents', () => ({ newId: () => 'id' }));
+vi.mock('@/api-client/auth', () => ({ onSessionLost: () => {} }));
+vi.mock('@/api-client/users', () => ({ fetchStanding: vi.fn(), watchUser: () => () => {} }));
+vi.mock('./admit', () => ({ admit: async (_backend, login) => ({ id: login }) }));
+vi.mock('../chat', () => ({ wipeChatFiles: async () => {} }));
+vi.mock('../workspace', () => ({ startWorkspace: (account) => ({ account, sync: () => {} }) }));
+
+const UNSENT = 'offhook/kept/unsent';
+let storage;
+
+/** A start of the app on the one phone whose storage the test keeps. */
+async function start() {
+  const done = () => vi.fn(async () => {});
+  const platform = {
+    storage,
+    systemLanguage: 'en',
+    backend: { auth: { signOut: done() } },
+    secrets: { remove: done() },
+    network: { subscribe: () => {} },
+    foreground: { subscribe: () => {}, isActive: () => false },
+    permissions: { status: async () => 'granted' },
+    sipEngine: { stop: done(), forget: done(), snapshot: async () => ({ journal: [{ id: 'c' }] }) },
+    systemCalls: { setBackgroundService: done() },
+    push: { unregister: done() },
+    notify: done(),
+  };
+  const phone = createPhone(platform);
+  const session = startSession(phone);
+  await session.sync();
+  return { ...platform, phone, session, state: session.store.getState };
+}
+
+async function startAsAnna() {
+  const app = await start();
+  await app.session.signIn('anna', 'password');
+  await app.state().workspace.account.saved.kept.write('unsent', 'hello');
+  vi.clearAllMocks();
+  return app;
+}
+
+beforeEach(() => {
+  storage = memoryStorage();
+  fetchStanding.mockResolvedValue('active');
+});
+
+describe('the session', () => {
+  it.each(['disabled', 'erased'])('wipes the phone when the account is %s', async (standing) => {
+    const app = await startAsAnna();
+    fetchStanding.mockResolvedValue(standing);
+    await app.session.sync();
+    expect(app.state()).toEqual({ phase: 'signed-out', notice: standing });
+    expect([...storage.data.keys()]).toEqual([]);
+    expect(app.systemCalls.setBackgroundService).toHaveBeenCalledWith(false);
+    expect(app.sipEngine.forget).toHaveBeenCalledWith(['c']);
+    for (const step of [app.sipEngine.stop, app.push.unregister, app.secrets.remove]) {
+      expect(step).toHaveBeenCalled();
+    }
+  });
+
+  it('keeps everything when the server merely cannot be asked', async () => {
+    await startAsAnna();
+    fetchStanding.mockRejectedValue(new Error('offline'));
+    expect((await start()).state().phase).toBe('signed-in');
+    expect(storage.data.has(UNSENT)).toBe(true);
+  });
+
+  it.each([
+    ['anna', true],
+    ['boris', false],
+  ])('says that a reset ended it, and keeps unsent items for %s: %s', async (next, kept) => {
+    const app = await startAsAnna();
+    fetchStanding.mockResolvedValue('expired');
+    await app.session.sync();
+    expect(app.sipEngine.stop).toHaveBeenCalled();
+    expect(app.notify).toHaveBeenCalledWith('Your work line is off', expect.any(String));
+
+    const again = await start();
+    expect(again.state()).toEqual({ phase: 'signed-out', notice: 'expired' });
+    await again.session.signIn(next, 'password');
+    expect(storage.data.has(UNSENT)).toBe(kept);
+  });
+
+  it('finishes a wipe that was cut short, without opening the account', async () => {
+    const app = await startAsAnna();
+    vi.spyOn(storage, 'multiRemove').mockRejectedValueOnce(new Error('killed'));
+    await app.session.signOut();
+    expect(storage.data.has(UNSENT)).toBe(true);
+
+    expect((await start()).state().phase).toBe('signed-out');
+    expect([...storage.data.keys()]).toEqual([]);
+  });
+
+  it('loses nothing when storage cannot be read at start', async () => {
+    await startAsAnna();
+    const unreadable = vi.spyOn(storage, 'getItem').mockRejectedValue(new Error('locked'));
+    const app = await start();
+    expect(app.push.unregister).not.toHaveBeenCalled();
+
+    unreadable.mockRestore();
+    await app.session.sync();
+    expect(app.state().phase).toBe('signed-in');
+    expect(storage.data.has(UNSENT)).toBe(true);
+  });
+
+  it('revokes push again when the network returns after a sign-out without it', async () => {
+    const app = await startAsAnna();
+    app.phone.network.setState({ online: false });
+    app.push.unregister.mockRejectedValueOnce(new Error('offline'));
+    await app.session.signOut();
+    app.phone.network.setState({ online: true });
+    await vi.waitFor(() => expect(app.push.unregister).toHaveBeenCalledTimes(2));
+  });
+});
