@@ -1,6 +1,7 @@
 import type { SipAccount } from '@schemas/sip-account';
 import { Phone } from '../../engine-contract/phone';
 import { hearEachOther } from '../../engine-contract/steps';
+import { until } from '../../engine-contract/until';
 import type { LabCase } from '../harness';
 import type { PbxOptions } from '../lab/kamailio';
 import { PBX_ADDRESS } from '../lab/network';
@@ -39,6 +40,17 @@ export const ACCOUNT_CASES: LabCase[] = [
       await callee.ended(id, 'remote-hung-up');
     },
   })),
+  {
+    title: 'a refused password is tried again after its own long wait',
+    async run(harness) {
+      const phone = new Phone(harness, { backoffMs: [3_600_000], refusedRetryMs: 1000 });
+      phone.start({ password: 'mistyped' });
+      const refusals = (): unknown[] =>
+        phone.eventsOf('line').filter(({ line }) => line.registrationState === 'failed');
+      await until('a second refusal', () => refusals()[1]);
+      await phone.line('failed', 'password-refused');
+    },
+  },
   {
     title: 'settings that make no address are reported, and corrected ones register',
     async run(harness) {

@@ -107,6 +107,8 @@ export const NETWORK_CASES: LabCase[] = [
       await phone.line('registered');
       await hearEachOther(harness, farEnd);
       await phone.call({ id, phase: 'connected', reconnecting: false });
+      await farEnd.hangUp();
+      await phone.ended(id, 'remote-hung-up');
     },
   },
   {
