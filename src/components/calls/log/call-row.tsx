@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import IconPhone from '@tabler/icons-react-native/IconPhone';
 import IconUserCircle from '@tabler/icons-react-native/IconUserCircle';
 import IconUserPlus from '@tabler/icons-react-native/IconUserPlus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isMissed, type LoggedCall } from '@schemas/call-record';
 import { parseNumber } from '@schemas/phone-number';
@@ -22,7 +22,7 @@ interface CallRowProps {
   callButton?: boolean;
 }
 
-export function CallRow({ call, callButton }: CallRowProps): ReactElement {
+export const CallRow = memo(function CallRow({ call, callButton }: CallRowProps): ReactElement {
   const { t } = useTranslation('calls');
   const navigation = useNavigation();
   const placeCall = usePlaceCall();
@@ -61,4 +61,4 @@ export function CallRow({ call, callButton }: CallRowProps): ReactElement {
       }
     />
   );
-}
+});
