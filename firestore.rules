@@ -46,7 +46,7 @@ service cloud.firestore {
     }
 
     function isId(value) {
-      return value.matches('[A-Za-z0-9_-]{1,128}');
+      return value.matches('[A-Za-z0-9-][A-Za-z0-9_-]{0,127}');
     }
 
     match /users/{userId} {
