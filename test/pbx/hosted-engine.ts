@@ -33,38 +33,21 @@ export class HostedEngine {
     mkdirSync(this.folder);
     this.account = accountOf(place.extension);
     this.program = this.launch();
-    const command =
-      <Result>(name: keyof SipEngine) =>
-      (...args: unknown[]) =>
-        this.request<Result>(name, ...args);
-    this.engine = {
-      start: command('start'),
-      stop: command('stop'),
-      retry: command('retry'),
-      probe: command('probe'),
-      networkChanged: command('networkChanged'),
-      pauseUntil: command('pauseUntil'),
-      expectCall: command('expectCall'),
-      withdrawCall: command('withdrawCall'),
-      dial: command('dial'),
-      answer: command('answer'),
-      hangUp: command('hangUp'),
-      setHeld: command('setHeld'),
-      setMuted: command('setMuted'),
-      sendDigit: command('sendDigit'),
-      transfer: command('transfer'),
-      snapshot: command('snapshot'),
-      forget: command('forget'),
-      subscribe: (listener) => {
-        this.listeners.add(listener);
-        return () => this.listeners.delete(listener);
-      },
+    const subscribe: SipEngine['subscribe'] = (listener) => {
+      this.listeners.add(listener);
+      return () => this.listeners.delete(listener);
     };
+    // The host takes every other method by its name.
+    this.engine = new Proxy({} as SipEngine, {
+      get: (_, name: string) =>
+        name === 'subscribe' ? subscribe : (...args: unknown[]) => this.request(name, ...args),
+    });
   }
 
   /** Also reaches what a host offers beyond the engine. */
   request<Result>(name: string, ...args: unknown[]): Promise<Result> {
     return new Promise((resolve, reject) => {
+      if (this.wasShutDown) return;
       const id = ++this.requests;
       this.program.type(JSON.stringify({ id, name, args }));
       this.waiting.set(id, ({ result, error }) => {
@@ -85,6 +68,11 @@ export class HostedEngine {
     this.program = this.launch();
   }
 
+  /** By the lab, not by a crash. Requests then stay unanswered, or the app would repeat them for ever. */
+  private get wasShutDown(): boolean {
+    return this.program.outcome === 'SIGKILL';
+  }
+
   private launch(): Program {
     const journal = path.join(this.folder, 'journal');
     const sound = [fixture(`${this.place.toneHz}.wav`), path.join(this.folder, 'heard.wav')];
@@ -94,6 +82,7 @@ export class HostedEngine {
         if (text.startsWith('{')) this.receive(JSON.parse(text) as Message);
       })
       .on('exit', () => {
+        if (this.wasShutDown) return;
         const error = `the engine has ended with ${this.program.outcome}`;
         this.waiting.forEach((settle, id) => settle({ id, error }));
       });

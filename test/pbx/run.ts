@@ -48,7 +48,7 @@ async function main(name = 'kotlin', filter = ''): Promise<void> {
       );
     }
   });
-  // Timers of the app's services would keep the process alive.
+  // A failed case may leave a timer of the app's services behind.
   setTimeout(() => process.exit(), 2000).unref();
 }
 

@@ -69,6 +69,21 @@ export const TRUNK_CASES: LabCase[] = [
     },
   },
   {
+    title: 'a hold that meets an unanswered digit is sent afterwards',
+    async run(harness) {
+      const phone = await Phone.registered(harness);
+      const trunkPassed = await runTrunk(harness.lab.network, [
+        ...[receive('INVITE'), ...ANSWERED],
+        ...[receive('INFO'), '<pause milliseconds="1000"/>', respond('INFO', 200)],
+        ...[receive('INVITE', 'a=sendonly'), ...ANSWERED],
+      ]);
+      const { id } = await phone.call({ id: phone.dial(OUTSIDE_NUMBER), phase: 'connected' });
+      await harness.engine.sendDigit(id, '1');
+      phone.ask(id, { type: 'hold', on: true });
+      await trunkPassed();
+    },
+  },
+  {
     title: 'each refusal of an outside call has its own reason',
     async run(harness) {
       const phone = await Phone.registered(harness);
