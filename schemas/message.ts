@@ -30,7 +30,7 @@ export interface UploadGrant {
   url: string;
 }
 
-export interface Reaction {
+interface Reaction {
   emoji: ReactionEmoji;
   userIds: string[];
 }

@@ -7,7 +7,7 @@ export const messageShade = createStore<{ notices: MessagePush[] }>(() => ({ not
 
 const tapHandlers = new Set<(notice: MessagePush) => void>();
 
-export function dismissNotice(conversationId: string): void {
+function dismissNotice(conversationId: string): void {
   messageShade.setState(({ notices }) => ({
     notices: notices.filter((notice) => notice.conversationId !== conversationId),
   }));

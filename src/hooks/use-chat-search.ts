@@ -5,7 +5,7 @@ import { searchWords } from '@schemas/search';
 import { useDebounced } from './use-debounced';
 import { useWorkspace } from './use-services';
 
-export interface ChatSearch {
+interface ChatSearch {
   state: 'idle' | 'searching' | 'failed' | 'done';
   /** The hit on screen, counted from the newest as 0. */
   position: number;

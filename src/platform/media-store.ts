@@ -1,7 +1,7 @@
 import type { Attachment, UploadGrant } from '@schemas/message';
 
 /** A file on the phone, with the id that its attachment will have. */
-export interface LocalFile extends Pick<Attachment, 'id' | 'name' | 'sizeBytes'> {
+interface LocalFile extends Pick<Attachment, 'id' | 'name' | 'sizeBytes'> {
   uri: string;
 }
 

@@ -4,7 +4,7 @@ import { searchWords } from '@schemas/search';
 const LONGEST_LINK = 2048;
 const OPENABLE = /^(https?|mailto):/i;
 
-export interface Span {
+interface Span {
   text: string;
   href?: string;
   /** It is a word that the search asked for. */

@@ -20,7 +20,7 @@ import {
   MAX_TEXT_LENGTH,
 } from '@schemas/message';
 import { playChat, say } from '../../dev/seed/chat-script';
-import { customerWrites } from '../../dev/seed/customer-writes';
+import { customerWrites, PLAIN_MESSAGE } from '../../dev/seed/customer-writes';
 import { chatHandlers } from '../../functions/src/chat';
 import { clientOf, newClient } from '../support/client';
 import { newCompany, testServer } from '../support/company';
@@ -44,18 +44,13 @@ const file = { id: 'f1', type: 'file', name: 'a.pdf', sizeBytes: MAX_ATTACHMENT_
 
 async function write(who, changes = {}, id = doc(collection(dbs[who], 'messages')).id) {
   await setDoc(doc(dbs[who], 'messages', id), {
-    v: 1,
+    ...PLAIN_MESSAGE,
     companyId: staff[who].companyId,
     conversationId: chatId,
     kind: 'team',
     authorId: staff[who].id,
     authorType: 'employee',
     text: 'Hello',
-    subject: null,
-    replyToId: null,
-    quote: null,
-    attachments: [],
-    reactions: [],
     sentAt: serverTimestamp(),
     ...changes,
   });

@@ -27,7 +27,7 @@ export interface Destination extends Pick<NewMessage, 'kind' | 'conversationId'>
   maxBytes?: number | null;
 }
 
-export type FileProblem = 'tooLarge' | 'tooHeavy' | 'tooMany';
+type FileProblem = 'tooLarge' | 'tooHeavy' | 'tooMany';
 
 /** What is being written in each conversation. It survives a restart, picked files included. */
 export interface Drafts {

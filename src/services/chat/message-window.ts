@@ -28,7 +28,7 @@ export interface WindowControls {
 }
 
 /** A live stretch of the history of one or more conversations. */
-export interface MessageWindow extends WindowControls {
+interface MessageWindow extends WindowControls {
   store: StoreApi<WindowState>;
   open: () => Unsubscribe;
 }

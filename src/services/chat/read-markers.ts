@@ -10,7 +10,7 @@ const UNREPORTED = 'read-markers';
 const RETRY_MS = 15_000;
 
 /** By chat: how far the user has read on this phone. */
-export type Seen = Record<string, number>;
+type Seen = Record<string, number>;
 
 export interface ReadMarkers {
   seen: StoreApi<Seen>;

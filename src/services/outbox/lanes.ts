@@ -2,7 +2,7 @@
 export type Attempt = (signal: AbortSignal) => Promise<number>;
 
 /** Named lanes, each of which runs one attempt at a time. */
-export interface Lanes {
+interface Lanes {
   /** Does nothing if the lane is running or resting. */
   run(name: string, attempt: Attempt): void;
   /** Calls off a lane's attempt or rest. */

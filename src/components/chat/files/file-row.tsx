@@ -24,7 +24,7 @@ export function FileRow({
     <>
       <IconDisc glyph={stored ? IconFile : IconFileOff} fill={stored ? 'primary' : 'neutral'} />
       <View style={styles.text}>
-        <Text weight="medium" tone="strong" numberOfLines={4}>
+        <Text variant="detail" weight="semibold" tone="strong" numberOfLines={4}>
           {file.name}
         </Text>
         <Text variant="detail" tone="muted">
