@@ -15,6 +15,7 @@ export interface ChannelProblem {
     | 'unreachable'
     | 'not-public'
     | 'certificate'
+    | 'encryption'
     | 'credentials'
     | 'refused'
     | 'too-large'

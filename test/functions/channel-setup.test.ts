@@ -64,7 +64,7 @@ test('the mail test names a wrong password and a certificate that is trusted onl
 
   expect(await problemWith({})).toBeUndefined();
   expect(await problemWith({ caCertificate: '' })).toBe('certificate');
-  expect(await problemWith({ security: 'tls' })).toBe('unreachable');
+  expect(await problemWith({ security: 'tls' })).toBe('encryption');
   expect(await problemWith({ password: 'wrong' })).toBe('credentials');
   expect((await administer('channels.overview')).health.email.lastProblem).toMatchObject({
     kind: 'credentials',

@@ -250,9 +250,18 @@ test('a bounce marks the reply as not delivered, and an oversized mail is never 
 });
 
 test('a reply on a disconnected channel fails, and a push tells the assignee', async () => {
-  const { company, reply, settles } = await conversationOn('max');
+  const company = await channelCompany();
   const server = testServer();
-  const userId = company.employees.anna.id;
+  const userId = company.employees.boris.id;
+  const { id } = await server.db
+    .collection('clientConversations')
+    .add({
+      companyId: company.id,
+      channel: 'max',
+      address: '7',
+      customerName: 'Lena',
+      assigneeId: userId,
+    });
   const device = {
     companyId: company.id,
     userId,
@@ -262,12 +271,12 @@ test('a reply on a disconnected channel fails, and a push tells the assignee', a
   };
   await server.db.doc(`devices/${userId}_phone`).set(device);
   await server.db.doc(`channelSettings/${company.id}`).update({ max: null });
-  const messageId = await reply({ text: 'Yes', delivery: DELIVERED });
+  const messageId = await company.reply(id, { text: 'Yes', delivery: DELIVERED });
   await server.db.doc(`messages/${messageId}`).update({ delivery: null });
 
   const send = vi.fn();
   await afterClientMessage({ ...server, push: { send } }, await company.message(messageId));
-  await settles(messageId, failed('not-configured'));
+  expect((await company.message(messageId)).delivery).toEqual(failed('not-configured'));
   expect(send.mock.calls).toMatchObject([
     ['token', { userId, messageId, title: 'Lena', body: 'Ответ не доставлен' }],
   ]);

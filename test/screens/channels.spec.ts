@@ -82,7 +82,7 @@ test('channel set-up in the dashboard', async ({ newPage, company, locale }) => 
 
   await press('email', email.createSecret);
   await press('email', words.test);
-  await expect(card('email').getByText(words.problems.certificate)).toBeVisible();
+  await expect(card('email').getByText(words.problems.encryption)).toBeVisible();
   await expect(page.getByText(email.secretOnce)).toBeVisible();
   await capture(page, 'dashboard-channels-error', [1280]);
 });

@@ -17,7 +17,7 @@ export function ChannelFacts({
   });
 
   return (
-    <dl className="columns" style={{ overflowWrap: 'anywhere' }}>
+    <dl className="columns" style={{ color: 'var(--strong)', overflowWrap: 'anywhere' }}>
       <div>
         <dt className="hint">{label}</dt>
         <dd>{value}</dd>
@@ -26,7 +26,7 @@ export function ChannelFacts({
         <dt className="hint">{t('lastMessage')}</dt>
         <dd>{lastMessageAt ? format(lastMessageAt) : t('noMessage')}</dd>
       </div>
-      <div style={{ gridColumn: '1 / -1' }}>
+      <div style={{ gridColumn: lastProblem ? '1 / -1' : 'auto' }}>
         <dt className="hint">{t('lastError')}</dt>
         {lastProblem ? (
           <dd>

@@ -19,5 +19,8 @@ export function problemOf(error: unknown): ChannelProblem {
 export function connectionError(error: unknown): ChannelError {
   if (error instanceof ChannelError) return error;
   const { detail } = problemOf(error);
+  // OpenSSL's words for a port that answers in plain text.
+  if (/wrong version number|packet length too long/.test(detail))
+    return new ChannelError('encryption');
   return new ChannelError(/certificate/i.test(detail) ? 'certificate' : 'unreachable', detail);
 }

@@ -85,3 +85,14 @@ test('after a reload the text is still sent, and the visitor learns that the fil
     messages: [{ text: 'The plan' }],
   });
 });
+
+test('on the next page of the site a fresh chat is still polled quickly', async () => {
+  const { chat, server, load } = visit();
+  say(chat, 'Hello');
+  await vi.advanceTimersByTimeAsync(0);
+  vi.clearAllTimers();
+  Object.assign(server, { messages: [], calls: [] });
+  load();
+  await minutes(1);
+  expect(server.calls.length).toBeGreaterThan(30);
+});

@@ -45,7 +45,7 @@ export function createPoller(
     // Both times are the server's, so the visitor's clock may be wrong.
     const quietMs = unsent.some(({ failed }) => !failed)
       ? 0
-      : since - (messages.at(-1)?.sentAt ?? 0);
+      : since - Math.max(messages.at(-1)?.sentAt ?? 0, saved.get('readUpTo'));
     return Math.min(Math.max(quietMs / 30, FASTEST_MS), slowest);
   }
 

@@ -21,6 +21,7 @@ const REASONS: Partial<Record<ChannelProblem['kind'], Delivery['reason']>> = {
   'not-configured': 'not-configured',
   'not-public': 'not-configured',
   certificate: 'not-configured',
+  encryption: 'not-configured',
   credentials: 'not-configured',
   unreachable: 'unreachable',
   'too-large': 'too-large',
