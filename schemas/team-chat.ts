@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Message, Preview } from './message';
+import type { User } from './user';
 
 export const MAX_GROUP_NAME = 60;
 export const MIN_OTHER_MEMBERS = 2;
@@ -36,7 +37,7 @@ export function readBy(chat: TeamChat, message: Pick<Message, 'authorId' | 'sent
   );
 }
 
-/** Who may remove others: the creator, and after they leave the longest-standing member. */
-export function ownerOf(chat: TeamChat): string | undefined {
-  return chat.memberIds[0];
+/** Who may remove others: the longest-standing active member, at first the creator. */
+export function ownerOf(chat: TeamChat, users: ReadonlyMap<string, User>): string | undefined {
+  return chat.memberIds.find((id) => users.get(id)?.active);
 }

@@ -74,6 +74,14 @@ describe('membership', () => {
     expect(await chatOf(chatId)).toMatchObject({ name: 'Floor', memberIds: [boris.id, egor.id] });
   });
 
+  it('passes a group on when its owner is deactivated', async () => {
+    const { vera, anna, boris } = (await newCompany()).employees;
+    const chatId = await playChat(server, { name: 'Sales', members: [vera, anna, boris] });
+    await collection(server.db, 'users').doc(vera.id).update({ active: false });
+    const removeVera = (by) => refusal(act(by, 'chat.removeMember', { chatId, userId: vera.id }));
+    expect([await removeVera(boris), await removeVera(anna)]).toEqual(['forbidden', 'accepted']);
+  });
+
   it('refuses every action of someone who is not a member', async () => {
     const chatId = await group();
     const messageId = await say(server, chatId, { from: anna, text: 'Secret' });

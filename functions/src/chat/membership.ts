@@ -15,11 +15,16 @@ type MembershipActions = Pick<
   'chat.openDirect' | 'chat.createGroup' | 'chat.rename' | 'chat.addMembers' | 'chat.removeMember'
 >;
 
-async function requireColleagues(db: Firestore, user: User, ids: string[]): Promise<void> {
+async function usersById(db: Firestore, ids: string[]): Promise<Map<string, User>> {
   const found = await db.getAll(...ids.map((id) => collection(db, 'users').doc(id)));
-  const works = (other: User | null): boolean =>
-    other?.companyId === user.companyId && other.active;
-  if (!found.map(one<User>).every(works)) throw refuse('colleague-gone');
+  const users = found.flatMap((snapshot) => one<User>(snapshot) ?? []);
+  return new Map(users.map((user) => [user.id, user]));
+}
+
+async function requireColleagues(db: Firestore, user: User, ids: string[]): Promise<void> {
+  const users = await usersById(db, ids);
+  const works = (other?: User): boolean => other?.companyId === user.companyId && other.active;
+  if (!ids.every((id) => works(users.get(id)))) throw refuse('colleague-gone');
 }
 
 /** The id follows from `identity`, so two requests at once end up with the same chat. */
@@ -56,7 +61,7 @@ async function changeGroup(
   db: Firestore,
   user: User,
   chatId: string,
-  decide: (group: TeamChat) => ChatChange,
+  decide: (group: TeamChat) => ChatChange | Promise<ChatChange>,
 ): Promise<void> {
   await changeChat(db, chatId, (chat) => {
     assertMember(chat, user);
@@ -91,8 +96,10 @@ export const membershipHandlers: Handlers<MembershipActions, User> = {
   },
 
   'chat.removeMember': ({ db }, user, { chatId, userId }) =>
-    changeGroup(db, user, chatId, (group) => {
-      if (userId !== user.id && ownerOf(group) !== user.id) throw refuse('forbidden');
+    changeGroup(db, user, chatId, async (group) => {
+      const allowed =
+        userId === user.id || ownerOf(group, await usersById(db, group.memberIds)) === user.id;
+      if (!allowed) throw refuse('forbidden');
       return withoutMember(group, userId);
     }),
 };

@@ -32,6 +32,7 @@ export function GroupSheet({ group, onClose, onLeft }: GroupSheetProps): ReactEl
   const me = useMe();
   const { byId } = useDirectory();
   const nameOf = useEmployeeName();
+  const ownerId = ownerOf(group, byId);
   const [step, setStep] = useState<Step>('details');
 
   const change = { group, onClose: () => setStep('details') };
@@ -44,10 +45,10 @@ export function GroupSheet({ group, onClose, onLeft }: GroupSheetProps): ReactEl
     const [name, extension] = [nameOf(id), byId.get(id)?.extension];
     const facts = [
       id === me.id && t('list.you'),
-      id === ownerOf(group) && t('group.owner'),
+      id === ownerId && t('group.owner'),
       extension && t('common:extension', { extension }),
     ];
-    const remove = ownerOf(group) === me.id && id !== me.id && (
+    const remove = ownerId === me.id && id !== me.id && (
       <IconButton
         icon={IconUserMinus}
         size="md"

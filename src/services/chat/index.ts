@@ -1,7 +1,6 @@
 import type { TeamChat } from '@schemas/team-chat';
 import { newId } from '@/api-client/documents';
 import type { Platform } from '@/platform';
-import { within } from '@/utils/within';
 import type { Directory } from '../directory/directory';
 import type { LiveList } from '../live/live-list';
 import { startNotices, type Notices } from '../notifications/notices';
@@ -14,8 +13,6 @@ import { startReadMarkers, type ReadMarkers } from './read-markers';
 import { openTeamChats } from './team-chats';
 import { followTypists, type Typists } from './typing';
 
-const LIST_TIMEOUT_MS = 10_000;
-
 /** Team chats, and the outbox, drafts and notifications that customer conversations share. */
 export interface Chat {
   chats: LiveList<TeamChat>;
@@ -26,17 +23,6 @@ export interface Chat {
   notices: Notices;
   unsentCount(): number;
   sync(): Promise<void>;
-}
-
-function answered({ store }: LiveList<TeamChat>): Promise<void> {
-  return new Promise((resolve) => {
-    if (!store.getState().loading) return resolve();
-    const unsubscribe = store.subscribe(({ loading }) => {
-      if (loading) return;
-      unsubscribe();
-      resolve();
-    });
-  });
 }
 
 export function startChat(account: Account, directory: Directory): Chat {
@@ -58,9 +44,6 @@ export function startChat(account: Account, directory: Directory): Chat {
     unsentCount: outbox.unsentCount,
     async sync() {
       await Promise.all([outbox.flush(), markers.report()]);
-      // With no gateway, only the list can tell a phone that was asleep of new messages.
-      const listening = !account.platform.push && account.network.getState().online;
-      if (listening) await within(LIST_TIMEOUT_MS, answered(chats));
     },
   };
 }

@@ -32,7 +32,6 @@ export function AttachButton({ destination }: { destination: Destination }): Rea
   const available = account.platform.media !== null;
   const size = sizeOf(Math.min(MAX_ATTACHMENT_BYTES, destination.maxBytes ?? Infinity));
 
-  // The sheet stays open meanwhile: iOS cannot show a picker over one that is closing.
   async function pick(type: Attachment['type']): Promise<void> {
     const refused = new Set<string>();
     for (const file of await account.platform.pickFiles(type)) {

@@ -8,15 +8,19 @@ import { Text } from '@/components/ui/text';
 import { space } from '@/constants/tokens';
 import { useDirectory, useMe } from '@/hooks/use-services';
 import { themedStyles } from '@/lib/theme';
-import { useTimeline } from '../timeline-context';
+
+interface AudienceProps {
+  message: Message;
+  /** Undefined where reading is not followed. */
+  readBy: string[] | undefined;
+}
 
 /** Who has read the user's message, and who reacted to any. */
-export function Audience({ message }: { message: Message }): ReactElement | null {
+export function Audience({ message, readBy }: AudienceProps): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation('chat');
   const { byId } = useDirectory();
-  const { readBy } = useTimeline();
-  const readers = message.authorId === useMe().id ? readBy?.(message) : undefined;
+  const readers = message.authorId === useMe().id ? readBy : undefined;
   if (!readers && message.reactions.length === 0) return null;
 
   // Erasure removes an employee's reactions, so anyone else is the customer.

@@ -33,7 +33,7 @@ interface MessageMenuProps {
 export function MessageMenu({ message, onClose }: MessageMenuProps): ReactElement {
   const { t, i18n } = useTranslation('chat');
   const { outbox } = useWorkspace().chat;
-  const { mayReply, reply, authorName } = useTimeline();
+  const { mayReply, reply, authorName, readBy, toggleReaction } = useTimeline();
   const [{ language }] = useSettings();
   const copy = useCopy();
   const [quoting, setQuoting] = useState(false);
@@ -64,7 +64,15 @@ export function MessageMenu({ message, onClose }: MessageMenuProps): ReactElemen
       {sendState === 'failed' && (
         <Banner accent="danger" text={explain(failureReason ?? 'unknown')} />
       )}
-      {sent && <ReactionPicker message={message} onPicked={onClose} />}
+      {sent && (
+        <ReactionPicker
+          message={message}
+          onPick={(emoji) => {
+            toggleReaction(message, emoji);
+            onClose();
+          }}
+        />
+      )}
       {replies && choice(t('menu.reply'), IconArrowBackUp, () => reply(message, null))}
       {replies && text !== '' && (
         <Row
@@ -78,7 +86,7 @@ export function MessageMenu({ message, onClose }: MessageMenuProps): ReactElemen
       {!sent &&
         outbox.mayDiscard(id) &&
         choice(t('menu.discard'), IconTrash, () => outbox.discard(id), 'danger')}
-      {sent && <Audience message={message} />}
+      {sent && <Audience message={message} readBy={readBy?.(message)} />}
     </Sheet>
   );
 }

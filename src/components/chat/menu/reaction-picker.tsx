@@ -1,23 +1,21 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { REACTION_EMOJI, type Message } from '@schemas/message';
+import { REACTION_EMOJI, type Message, type ReactionEmoji } from '@schemas/message';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { radius, space } from '@/constants/tokens';
 import { useWorkspace } from '@/hooks/use-services';
 import { themedStyles } from '@/lib/theme';
-import { useTimeline } from '../timeline-context';
 import { hasReacted } from '../use-reactions';
 
 interface ReactionPickerProps {
   message: Message;
-  onPicked: () => void;
+  onPick: (emoji: ReactionEmoji) => void;
 }
 
-export function ReactionPicker({ message, onPicked }: ReactionPickerProps): ReactElement {
+export function ReactionPicker({ message, onPick }: ReactionPickerProps): ReactElement {
   const styles = useStyles();
   const { userId } = useWorkspace().account;
-  const { toggleReaction } = useTimeline();
   return (
     <View style={styles.row}>
       {REACTION_EMOJI.map((emoji) => {
@@ -28,10 +26,7 @@ export function ReactionPicker({ message, onPicked }: ReactionPickerProps): Reac
             role="checkbox"
             aria-checked={mine}
             style={[styles.emoji, mine && styles.mine]}
-            onPress={() => {
-              toggleReaction(message, emoji);
-              onPicked();
-            }}
+            onPress={() => onPick(emoji)}
           >
             <Text variant="headline" allowFontScaling={false}>
               {emoji}
