@@ -134,6 +134,9 @@ export const CALL_KIT_CASES: LabCase[] = [
       await callKit.does(`push ${id} ${farEnd.number}`);
       await callKit.does('push-for-another other-call 100');
       await callKit.hears('ring 2', 'unanswered 2', 'ring 3', 'unanswered 3');
+      await harness.engine.withdrawCall('overtaken', 'remote-hung-up');
+      await callKit.does('push overtaken 100');
+      await callKit.hears('ring 4', 'unanswered 4');
       assert.equal(phone.eventsOf('ended').length, 1);
     },
   },
