@@ -134,6 +134,10 @@ describe('the Android project', () => {
     expect(properties).toMatch(/^android\.extraMavenRepos=.*linphone\.org/m);
     expect(properties).toMatch(/^android\.minSdkVersion=26$/m);
   });
+
+  it('has room for the call log and the outbox', async () => {
+    expect(await read('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=20$/m);
+  });
 });
 
 describe('the iOS project', () => {
