@@ -25,6 +25,9 @@ it('raises the same notices from listeners when there is no push gateway', async
     noteRefusal() {},
     onClose: onTestFinished,
   };
+  const mute = (muteUnattended) =>
+    savePreferences(account.backend, { id: anna.id, companyId: company.id, muteUnattended });
+  await mute(false);
   const lists = followLists(account);
   const raised = [];
   raiseInboxNotices(
@@ -39,12 +42,10 @@ it('raises the same notices from listeners when there is no push gateway', async
 
   await customerSays(company, { name: 'Pavel' });
   await hears('Pavel | Waiting for an agent: Hello');
-  await savePreferences(account.backend, {
-    id: anna.id,
-    companyId: company.id,
-    muteUnattended: true,
-  });
-  await expect.poll(() => lists.preferences.store.getState().items, PATIENTLY).toHaveLength(1);
+  await mute(true);
+  await expect
+    .poll(() => lists.preferences.store.getState().items[0].muteUnattended, PATIENTLY)
+    .toBe(true);
   await customerSays(company, { name: 'Muted' });
   await act(boris, 'inbox.transfer', { conversationId, toUserId: anna.id, note: '' });
   await hears('Maria | Transferred to you: Hello');

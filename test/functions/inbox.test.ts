@@ -7,6 +7,8 @@ import {
 } from '@/api-client/conversations';
 import { fetchAll } from '@/api-client/documents';
 import { savePreferences } from '@/api-client/preferences';
+import { urlOf } from '../../dev/stack/addresses';
+import { post } from '../../dev/world/post';
 import { collection, one } from '../../functions/src/core/documents';
 import { followConversation, settleConversationsOf } from '../../functions/src/inbox';
 import { clientOf } from '../support/client';
@@ -21,6 +23,7 @@ import {
   storedEvents,
   teamOf,
 } from '../support/inbox';
+import { testPorts } from '../support/stack';
 
 let company, anna, boris, dina, egor, vera;
 beforeAll(async () => {
@@ -189,14 +192,18 @@ it('filters and counts conversations on the server', async () => {
 it('notifies the queue once, then only whoever holds or receives the conversation', async () => {
   const office = await newCompany();
   const { anna, boris, dina, egor, vera } = office.employees;
+  const owners = {};
   for (const [name, { id }] of Object.entries(office.employees)) {
+    // The real trigger pushes too, and would clear a token that the relay does not know.
+    const pushToken = await post<string>(`${urlOf(testPorts().push)}/register`, { token: null });
+    owners[pushToken] = name;
     await collection(db(), 'devices')
       .doc(`${id}_phone`)
       .set({
         v: 1,
         companyId: office.id,
         userId: id,
-        pushToken: name,
+        pushToken,
         language: name === 'boris' ? 'ru' : 'en',
         registrationState: 'registered',
         lastError: null,
@@ -210,7 +217,7 @@ it('notifies the queue once, then only whoever holds or receives the conversatio
   async function pushesFor(messageId) {
     const sent = [];
     const send = async (token, { title, body }: any) => (
-      sent.push(`${token} | ${title} | ${body}`),
+      sent.push(`${owners[token]} | ${title} | ${body}`),
       'sent' as const
     );
     await followConversation({ ...testServer(), push: { send } }, await storedMessage(messageId));
