@@ -70,6 +70,17 @@ export const PBX_CASES: LabCase[] = [
     },
   },
   {
+    title: 'a push that comes after the notice of its end rings nothing',
+    async run({ engine }) {
+      await engine.withdrawCall('over', 'remote-hung-up');
+      for (const id of ['over', 'next']) await engine.expectCall(id, '102');
+      assert.deepEqual(
+        (await engine.snapshot()).calls.map(({ id }) => id),
+        ['next'],
+      );
+    },
+  },
+  {
     title: 'stopping takes the registration back, and the line can be started again',
     async run(harness) {
       const { phone, farEnd } = await pair(harness);
