@@ -3,6 +3,7 @@ import type { Admin } from '@schemas/company';
 import { FORMAT_VERSION as v } from '@schemas/document';
 import { loginToEmail } from '@schemas/login';
 import type { User } from '@schemas/user';
+import { holdValues } from '../../functions/src/accounts/held-values';
 import { collection } from '../../functions/src/core/documents';
 import { sha256 } from '../../functions/src/core/secrets';
 import { functionsUrl, HOST, type Ports } from '../stack/addresses';
@@ -84,6 +85,7 @@ export async function seedCompany(ports: Ports, plan: CompanyPlan): Promise<Seed
   });
   const { id: adminId, ...admin } = await enrol('admin', 'Irina Belova');
   batch.create(collection(db, 'admins').doc(adminId), { v, ...admin });
+  holdValues(db, batch, { id: adminId, companyId }, admin);
 
   const employees: SeededCompany['employees'] = {};
   for (const [person, { displayName, extension, role, reportsTo }] of Object.entries(plan.staff)) {
@@ -98,6 +100,7 @@ export async function seedCompany(ports: Ports, plan: CompanyPlan): Promise<Seed
     const sip = { v, companyId, username: extension, password: `sip-${extension}-dev` } as const;
     batch.create(collection(db, 'users').doc(id), { v, ...user });
     batch.create(collection(db, 'sipAccounts').doc(id), sip);
+    holdValues(db, batch, { id, companyId }, { ...user, sipUser: sip.username });
     employees[person] = { id, ...user, password: PASSWORD, sipPassword: sip.password };
   }
 

@@ -1,39 +1,34 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { fetchStanding, fetchUser } from '@/api-client/users';
 import { sweepAccounts } from '../../functions/src/accounts';
-import { authUserOf, documentsHolding, editOf, inProcess, stored } from '../support/accounts';
+import {
+  authUserOf,
+  documentsHolding,
+  editOf,
+  inProcess,
+  newcomer,
+  stored,
+} from '../support/accounts';
 import { clientOf } from '../support/client';
 import { newCompany, testServer } from '../support/company';
+import { conversationOf } from '../support/inbox';
 
 afterEach(() => vi.restoreAllMocks());
 
 /** Anna, signed in, with a phone that gets pushes and a customer of her own. */
 async function annaAtWork() {
   const { id: companyId, admin, employees } = await newCompany();
-  const { anna, vera } = employees;
+  const { anna } = employees;
   const { db } = testServer();
-  const [device, conversation] = [`devices/${anna.id}_phone`, `clientConversations/${companyId}`];
+  const device = `devices/${anna.id}_phone`;
   await db.doc(device).set({ companyId, userId: anna.id, pushToken: null, reportedAt: new Date() });
-  await db.doc(`customers/${companyId}`).set({ companyId });
-  await db.doc(conversation).set({
-    companyId,
-    customerId: companyId,
-    customerName: 'Customer',
-    channel: 'web',
-    status: 'private',
-    assigneeId: anna.id,
-    viewers: [anna.id, vera.id],
-    lastMessageAt: new Date(),
-    unansweredAt: null,
-    unread: 0,
-  });
+  const conversation = `clientConversations/${(await conversationOf(anna)).conversationId}`;
   const { administer } = await clientOf(admin);
   const departure = { userId: anna.id, successorId: '' };
   return {
     admin,
     administer,
     anna,
-    vera,
     phone: await clientOf(anna),
     device,
     conversation,
@@ -96,6 +91,17 @@ describe('erasure', () => {
     expect(await asking()).toEqual([anna.id]);
     await administer('employee.declineDeletion', { userId: anna.id });
     expect(await asking()).toEqual([]);
+  });
+
+  it('frees the login, extension and SIP user for a new account, which deactivation does not', async () => {
+    const { admin, employees } = await newCompany();
+    const administer = inProcess(admin);
+    const departure = { userId: employees.anna.id, successorId: '' };
+    const successor = newcomer('anna', '101', { sipUser: '101', sipPassword: 'new' });
+    await administer('employee.deactivate', departure);
+    await expect(administer('employee.create', successor)).rejects.toThrow('in-use');
+    await administer('employee.erase', departure);
+    expect((await administer('employee.create', successor)).id).not.toBe(departure.userId);
   });
 
   it('ends access first, and the sweep finishes what was interrupted', async () => {
@@ -165,6 +171,7 @@ describe('administrators', () => {
     await expect(first.administer('admin.remove', { adminId: admin.id })).rejects.toThrow(
       'last-admin',
     );
+    await first.administer('admin.create', { login: oleg.login, displayName: 'Another Oleg' });
   });
 
   it('leave one when two remove each other at the same moment', async () => {

@@ -46,6 +46,7 @@ describe('the functions as they are uploaded', () => {
       maxWebhook: 'httpsTrigger',
       webChat: 'httpsTrigger',
       messageCreated: 'eventTrigger',
+      retryRequested: 'eventTrigger',
       sweep: 'scheduleTrigger',
     });
   });

@@ -14,7 +14,7 @@ import {
 import { audit, type Actor } from './audit';
 import { enrol, LOGIN_IN_USE, requireEnrolled } from './enrol';
 import { changeAccounts } from './follow-ups';
-import { takenAmong } from './taken-values';
+import { holdValues, takenAmong } from './held-values';
 
 export type NewAdmin = Pick<Admin, 'login' | 'displayName'>;
 
@@ -38,6 +38,7 @@ export async function enrolAdmin(
 
     const admin = { companyId, login, displayName, active: true, suspended: false, validSince: 0 };
     tx.create(collection(db, 'admins').doc(signIn.id), { v, ...admin });
+    holdValues(db, tx, { id: signIn.id, companyId }, { login });
     audit(db, tx, actor, 'admin.created', { subjectId: signIn.id });
     return [signIn];
   });
@@ -62,9 +63,10 @@ export async function removeAdmin(
 ): Promise<void> {
   await changeAccounts(server, admin, async (scope) => {
     const { db, tx } = scope;
-    await requireInCompany(scope, 'admins', adminId);
+    const leaver = await requireInCompany(scope, 'admins', adminId);
     if ((await countAdmins(scope)) === 1) throw refuse('last-admin');
     tx.delete(collection(db, 'admins').doc(adminId));
+    holdValues(db, tx, leaver, {}, leaver);
     audit(db, tx, admin, 'admin.removed', { subjectId: adminId });
     return [adminId];
   });

@@ -7,11 +7,17 @@ import { loginAt, type Credentials } from '@schemas/login';
 import { collection, one } from '../core/documents';
 import { refuse } from '../core/refuse';
 import { sha256 } from '../core/secrets';
-import { requireLogin, requireOpenCompany, type Directory, type Scope } from './accounts';
+import {
+  findInCompany,
+  requireLogin,
+  requireOpenCompany,
+  type Directory,
+  type Scope,
+} from './accounts';
 import { audit, auditLog } from './audit';
 import { enrol, LOGIN_IN_USE, requireEnrolled, type Outcome } from './enrol';
+import { holdersOf, holdValues, takenAmong } from './held-values';
 import { replacePassword } from './passwords';
-import { holdersOf, takenAmong } from './taken-values';
 
 interface Draft extends EmployeeDetails {
   /** A login: of an employee, or of an earlier draft. */
@@ -41,24 +47,36 @@ function store(
     lineRevision: 1,
     deletionRequestedAt: null,
   });
+  holdValues(db, tx, { id, companyId }, draft);
   if (username && password) {
     tx.create(collection(db, 'sipAccounts').doc(id), { v, companyId, username, password });
   }
 }
 
+/** The ids, by login, of the active supervisors whom the drafts name. */
+async function namedSupervisors(scope: Scope, drafts: Draft[]): Promise<Map<string, string>> {
+  const logins = new Set(drafts.flatMap(({ supervisor }) => supervisor ?? []));
+  const holders = await holdersOf(
+    scope,
+    [...logins].map((login) => ({ login })),
+  );
+  const users = await Promise.all(holders.map(({ id }) => findInCompany(scope, 'users', id)));
+  return new Map(
+    users.flatMap((user) => (user && canSupervise(user) ? [[user.login, user.id]] : [])),
+  );
+}
+
 function createEmployees(directory: Directory, admin: Admin, drafts: Draft[]): Promise<Outcome[]> {
   const logins = drafts.map(({ login }) => login);
-  const named = drafts.map(({ supervisor }) => supervisor);
 
   return enrol(directory, admin.companyId, logins, async (scope, signIns) => {
     const { db, tx, companyId } = scope;
-    const [staff, taken, leaders] = await Promise.all([
+    const [staff, taken, supervisors] = await Promise.all([
       tx.get(collection(db, 'users').where('companyId', '==', companyId).count()),
       takenAmong(scope, drafts),
-      holdersOf(scope, 'users', 'login', named),
+      namedSupervisors(scope, drafts),
       requireOpenCompany(scope),
     ]);
-    const supervisors = new Map(leaders.filter(canSupervise).map(({ login, id }) => [login, id]));
     let room = MAX_EMPLOYEES - staff.data().count;
 
     return drafts.map((draft, index): Outcome => {

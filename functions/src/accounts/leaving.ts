@@ -1,9 +1,10 @@
 import type { Admin } from '@schemas/company';
-import { collection } from '../core/documents';
+import { collection, one } from '../core/documents';
 import type { Server } from '../core/server';
 import { inCompany, requireInCompany } from './accounts';
 import { audit } from './audit';
 import { changeAccounts } from './follow-ups';
+import { holdValues } from './held-values';
 import { nextSecond, untilValid } from './lock-out';
 import { handOverTeam } from './teams';
 
@@ -57,7 +58,9 @@ export function eraseEmployee(
   return changeAccounts(server, admin, async (scope) => {
     const { db, tx } = scope;
     const user = await requireInCompany(scope, 'users', userId);
+    const secret = one(await tx.get(collection(db, 'sipAccounts').doc(userId)));
     const moved = await handOverTeam(scope, user, successorId);
+    holdValues(db, tx, user, {}, { ...user, sipUser: secret?.username });
     for (const name of ['users', 'sipAccounts', 'preferences'] as const) {
       tx.delete(collection(db, name).doc(userId));
     }

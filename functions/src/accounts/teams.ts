@@ -1,9 +1,8 @@
 import { canSupervise, NO_SUCCESSOR } from '@schemas/employee';
 import type { User } from '@schemas/user';
-import { collection } from '../core/documents';
+import { all, collection } from '../core/documents';
 import { refuse } from '../core/refuse';
 import { findInCompany, type Scope } from './accounts';
-import { holdersOf } from './taken-values';
 
 /** The ids of an active supervisor and of everyone above them. Anyone else is refused at `field`. */
 export async function chainFrom(scope: Scope, id: string, field: string): Promise<Set<string>> {
@@ -27,7 +26,9 @@ export async function handOverTeam(
   successorId: string | null,
 ): Promise<string[]> {
   if (leaver.role !== 'supervisor') return [];
-  const team = await holdersOf(scope, 'users', 'supervisorId', [leaver.id]);
+  const users = collection(scope.db, 'users');
+  const staff = users.where('companyId', '==', scope.companyId);
+  const team = all(await scope.tx.get(staff.where('supervisorId', '==', leaver.id)));
   if (team.length === 0) return [];
   if (!successorId || successorId === leaver.id) throw refuse('team-unassigned', 'successorId');
 
@@ -36,7 +37,7 @@ export async function handOverTeam(
   for (const { id } of team) {
     // A successor from inside the team moves up instead, or they would supervise themselves.
     const supervisorId = aboveHeir.has(id) ? leaver.supervisorId : heir;
-    scope.tx.update(collection(scope.db, 'users').doc(id), { supervisorId });
+    scope.tx.update(users.doc(id), { supervisorId });
   }
   return team.map(({ id }) => id);
 }

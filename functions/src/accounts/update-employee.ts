@@ -9,9 +9,9 @@ import type { Server } from '../core/server';
 import { requireInCompany, requireLogin, type Scope } from './accounts';
 import { audit, changedFields } from './audit';
 import { changeAccounts } from './follow-ups';
+import { holdValues, takenAmong } from './held-values';
 import { nextSecond, untilValid } from './lock-out';
 import { reservations } from './sign-ins';
-import { takenAmong } from './taken-values';
 import { chainFrom, handOverTeam } from './teams';
 
 type Update = ParsedInputOf<(typeof accountActions)['employee.update']>;
@@ -57,6 +57,7 @@ export async function updateEmployee(server: Server, admin: Admin, update: Updat
     validSince = login === user.login ? user.validSince : nextSecond();
     const lineRevision = user.lineRevision + (lineChanges.length > 0 ? 1 : 0);
     tx.update(collection(db, 'users').doc(userId), { ...profile, validSince, lineRevision });
+    holdValues(db, tx, user, wanted, { ...user, ...oldLine });
     tx.delete(reservations(db).doc(login));
     if (sipUser && sipPassword) {
       tx.set(secretRef, { v, companyId, username: sipUser, password: sipPassword });
