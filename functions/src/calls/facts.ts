@@ -26,9 +26,9 @@ export interface SharedFacts {
 export const NO_LEG_FACTS: LegFacts = { reports: [], pbx: null };
 export const NO_SHARED_FACTS: SharedFacts = { answeredAt: null, endedAt: null };
 
-export type TimedEvent = PbxEvent & { at: number };
+type TimedEvent = PbxEvent & { at: number };
 
-export interface Reporter {
+interface Reporter {
   deviceId: string;
   /** When the server first heard of this phone. Null if it never has. */
   knownSince: number | null;

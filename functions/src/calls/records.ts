@@ -10,7 +10,7 @@ import { mergeCall } from './merge';
 /** Facts are kept for late reports, then Firestore's TTL removes them. Records stay. */
 const FACTS_KEPT_MS = 30 * 24 * 3600_000;
 
-export interface CallName {
+interface CallName {
   companyId: string;
   callId: string;
 }

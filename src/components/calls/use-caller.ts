@@ -10,7 +10,7 @@ const OUTSIDE_DIGITS = 6;
 /** What a PBX puts in place of a number that it was not given. */
 const WITHHELD = /^(anonymous|unknown|restricted|unavailable|private|)$/i;
 
-export interface Caller {
+interface Caller {
   name: string | null;
   /** The name, or else the number as it came. */
   title: string;

@@ -8,7 +8,7 @@ const MOST_SAVED = 500;
 const FIRST_PAGE = 'calls';
 const LATER_PAGES = 'older-calls';
 
-export interface History {
+interface History {
   /** `rows` is null until the phone or the server has given any answer. */
   store: StoreApi<{ rows: LoggedCall[] | null }>;
   loadOlder(): Promise<void>;

@@ -12,7 +12,7 @@ const RETRY_MS = 15_000;
 const nameOf = ({ startedAt, callId }: CallReport): string =>
   `${PREFIX}${String(startedAt).padStart(14, '0')}/${callId}`;
 
-export interface UnsentCalls {
+interface UnsentCalls {
   store: StoreApi<{ calls: CallReport[] }>;
   /** Resolves once the calls are stored. If it rejects, they are still shown and sent. */
   add(calls: CallReport[]): Promise<void>;

@@ -8,7 +8,7 @@ import { transition } from './machine';
 import { createCommandRunner } from './run-commands';
 import { liveCalls, NO_CALLS, type CallEvent, type CallState, type Wish } from './state';
 
-export interface CallParts {
+interface CallParts {
   engine: SipEngine;
   line: Pick<StoreApi<LineStatus>, 'getState'>;
   userId: string;

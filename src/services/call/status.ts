@@ -30,7 +30,7 @@ export function gradeOf({ lossPercent, jitterMs, roundTripMs }: CallQuality): Qu
   return lossPercent > 2 || jitterMs > 30 || roundTripMs > 300 ? 'fair' : 'good';
 }
 
-export type Ending = EndReason | 'too-late';
+type Ending = EndReason | 'too-late';
 
 /** Why the call in progress ended, as its user saw it. */
 export function endingOf({ direction, connectedAt, reason }: EndedCall): Ending {

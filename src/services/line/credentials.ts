@@ -24,7 +24,7 @@ interface CredentialParts {
   onUnavailable(): void;
 }
 
-export interface Credentials {
+interface Credentials {
   /** Does whatever is still owed: reading, fetching or storing. It never rejects. */
   supply(): Promise<void>;
   /** Asks the server even if the revision has not changed. */

@@ -9,7 +9,7 @@ import type { Shelf } from '../storage/saved-data';
 import { openCredentials } from './credentials';
 import { openPause, type Pause } from './pause';
 
-export interface LineParts {
+interface LineParts {
   engine: SipEngine;
   schedule: LineSchedule;
   secrets: Secrets;
