@@ -86,6 +86,18 @@ it('keeps a number or an address on one card, and names the field', async () => 
   });
 });
 
+it('keeps calls between colleagues off every card', async () => {
+  const internal = await storeCalls(anna, [{ remoteNumber: boris.extension }]);
+  await expect(create({ phones: ['5550009', '1-02'] })).rejects.toMatchObject({
+    details: { reason: 'phone-is-extension', field: 'phones.1' },
+  });
+  // Nor can a form pretend that the extension was on the card already.
+  const id = await create({});
+  await edit(id, {}, { name: 'Someone', phones: ['102'], emails: [] });
+  expect((await storedCustomer(id)).phones).toEqual([]);
+  expect(await ownersOf(internal)).toEqual([null]);
+});
+
 it('puts a first mail on the card that lists its address, without renaming it', async () => {
   const id = await create({ name: 'Olga Petrova', emails: ['Olga@example.com'] });
   const { conversationId } = await mailFrom('OLGA@example.com', 'olya');

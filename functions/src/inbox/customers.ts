@@ -1,7 +1,8 @@
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import type { ClientConversation } from '@schemas/conversation';
 import { MAX_CONVERSATIONS, type CustomerCard } from '@schemas/customer';
-import { collection, one } from '../core/documents';
+import { matchKey } from '@schemas/phone-number';
+import { all, collection, one } from '../core/documents';
 import { refuse } from '../core/refuse';
 import { applyEdit, contactsOf, tidyCard } from './card-changes';
 import { ownerRef, setOwner, type Contact } from './contacts';
@@ -52,6 +53,22 @@ async function admitContact(
   return one(await tx.get(collection(db, 'clientConversations').doc(id)));
 }
 
+/** A card shows its number's calls to the whole company, so it may not list a colleague's. */
+async function refuseExtensions(
+  db: Firestore,
+  companyId: string,
+  phones: string[],
+  known: string[],
+): Promise<void> {
+  const newKeys = phones.map((phone) => !known.includes(phone) && matchKey(phone));
+  if (!newKeys.some(Boolean)) return;
+  const staff = all(await collection(db, 'users').where('companyId', '==', companyId).get());
+  const index = newKeys.findIndex((key) =>
+    staff.some(({ extension }) => matchKey(extension) === key),
+  );
+  if (index >= 0) throw refuse('phone-is-extension', `phones.${index}`);
+}
+
 /** Saves a form over a customer's card, or over a blank one if `edited` is null. Gives the id. */
 export async function saveCustomer(
   db: Firestore,
@@ -63,6 +80,7 @@ export async function saveCustomer(
   const id = edited?.customerId ?? customers.doc().id;
   // Only a visitor who never gave a name may stay without one.
   if (form.name === '' && edited?.before.name !== '') throw refuse('invalid', 'name');
+  await refuseExtensions(db, companyId, form.phones, edited?.before.phones ?? []);
 
   await db.runTransaction(async (tx) => {
     const old = edited ? await readCustomer(db, tx, companyId, id) : blankCustomer(id, companyId);
