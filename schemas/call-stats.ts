@@ -1,4 +1,4 @@
-export const MAX_RANGE_DAYS = 366;
+const MAX_RANGE_DAYS = 366;
 
 /** Clocks may go back within a range, which makes its days add up to a little more. */
 const MAX_RANGE_MS = (MAX_RANGE_DAYS * 24 + 3) * 3_600_000;

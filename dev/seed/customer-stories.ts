@@ -1,7 +1,7 @@
 import type { Identity } from '../../functions/src/inbox/thread';
 
 /** Minutes ago, who acts (an employee's login name, or `customer`), and what they say or do. */
-export type Beat = [
+type Beat = [
   minutesAgo: number,
   who: string,
   what: string | { does: 'take' | 'close' } | { does: 'transfer'; to: string; note: string },

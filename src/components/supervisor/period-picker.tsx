@@ -56,7 +56,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.sm,
     paddingRight: space.md,
   },
-  presets: { flex: 1 },
+  presets: { flex: 1, marginRight: space.xs },
   calendar: {
     borderRadius: radius.lg,
     borderWidth: 1,

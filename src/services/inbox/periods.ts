@@ -5,7 +5,7 @@ import type { CallStats, TimeRange } from '@schemas/call-stats';
 /** The first and the last day of each, counted from today. */
 const PRESETS = { today: [0, 0], yesterday: [-1, -1], week: [-6, 0], month: [-29, 0] } as const;
 
-export type Preset = keyof typeof PRESETS;
+type Preset = keyof typeof PRESETS;
 export const PRESET_NAMES = Object.keys(PRESETS) as Preset[];
 
 /** Any moment of the first day and of the last. */

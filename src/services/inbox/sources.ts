@@ -1,7 +1,7 @@
 import type { Observer } from '@/api-client/documents';
 import type { Unsubscribe } from '@/platform/subscription';
 
-export type Source<Value> = (observer: Observer<Value>) => Unsubscribe;
+type Source<Value> = (observer: Observer<Value>) => Unsubscribe;
 
 /** Lets one document be opened as a live list, with its saved copy and its retries. */
 export function asList<Item>(observer: Observer<Item[]>): Observer<Item | null> {
