@@ -28,8 +28,9 @@ dialog {
   .actions {
     position: sticky;
     bottom: 0;
-    margin-block: calc(-1 * var(--space-sm));
-    padding-block: var(--space-sm);
+    margin-bottom: calc(-1 * var(--space-md));
+    padding-block: var(--space-md);
+    border-top: 1px solid var(--divider);
     background: var(--card);
   }
 

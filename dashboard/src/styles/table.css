@@ -1,6 +1,7 @@
 .card:has(table) {
   scroll-margin-top: 4rem;
-  overflow: clip;
+  overflow-x: auto;
+  container-type: inline-size;
 }
 
 table {
@@ -62,7 +63,7 @@ td.tools > div {
   border-radius: var(--radius-full);
 }
 
-@media (width >= 48rem) {
+@container (width >= 52rem) {
   th,
   td {
     padding: var(--space-md) 0 var(--space-md) var(--space-lg);
@@ -93,7 +94,7 @@ td.tools > div {
   }
 }
 
-@media (width < 48rem) {
+@container (width < 52rem) {
   thead {
     display: none;
   }

@@ -7,7 +7,7 @@ import { findAccount, type Directory } from './accounts';
 const MAX_EVICTIONS = 20;
 
 /** `loginReservations/{login}`: the only Auth user that may yet become this login's account. */
-export interface Reservation {
+interface Reservation {
   id: string;
   userId: string;
   reservedAt: number;
