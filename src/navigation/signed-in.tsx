@@ -3,6 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useMemo, useState, type ComponentType, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { CrashGuard } from '@/components/ui/crash-guard';
+import { OverlayHost } from '@/components/ui/overlay';
+import { fontWeight } from '@/constants/tokens';
 import { usePhone } from '@/hooks/use-services';
 import { useTheme } from '@/lib/theme';
 import { accountScreens, PermissionsSetup } from '@/screens/account';
@@ -33,7 +36,12 @@ function useNavigationTheme(): Theme {
   return useMemo(() => {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     const { primary, page: background, card, text, border } = colors;
-    return { ...base, colors: { ...base.colors, primary, background, card, text, border } };
+    const font = { fontFamily: 'System', fontWeight: fontWeight.medium };
+    return {
+      ...base,
+      fonts: { ...base.fonts, regular: font, medium: font },
+      colors: { ...base.colors, primary, background, card, text, border },
+    };
   }, [scheme, colors]);
 }
 
@@ -48,6 +56,11 @@ export function SignedIn(): ReactElement {
       <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
         <Stack.Navigator
           screenOptions={{ headerShown: false }}
+          screenLayout={({ children }) => (
+            <CrashGuard>
+              <OverlayHost>{children}</OverlayHost>
+            </CrashGuard>
+          )}
           layout={({ children }) => (
             <>
               {children}

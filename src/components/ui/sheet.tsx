@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import IconX from '@tabler/icons-react-native/IconX';
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,8 +10,8 @@ import { radius, space } from '@/constants/tokens';
 import { themedStyles } from '@/lib/theme';
 import { Icon, type Glyph } from './icon';
 import { IconButton } from './icon-button';
+import { Overlay } from './overlay';
 import { Text } from './text';
-import { ToastHost } from './toast';
 
 const RISE = {
   animationName: { from: { transform: [{ translateY: 160 }] } },
@@ -19,8 +19,7 @@ const RISE = {
   animationTimingFunction: 'ease-out',
 } as const;
 
-interface SheetProps {
-  open: boolean;
+interface PanelProps {
   onClose: () => void;
   title: string;
   icon?: Glyph;
@@ -31,64 +30,70 @@ interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({
-  open,
-  onClose,
-  title,
-  icon,
-  flush,
-  footer,
-  children,
-}: SheetProps): ReactElement | null {
+function useAndroidBack(onBack: () => void): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const handler = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => handler.remove();
+    }, [onBack]),
+  );
+}
+
+function Panel({ onClose, title, icon, flush, footer, children }: PanelProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const still = useReducedMotion();
-  // A modal lies over every screen, so it steps aside when an incoming call takes the focus.
-  const focused = useIsFocused();
-  if (!open || !focused) return null;
+  useAndroidBack(onClose);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={[styles.outside, { minHeight: insets.top + space.huge }]}
-        />
-        <Animated.View
-          style={[styles.sheet, { paddingBottom: insets.bottom }, still ? undefined : RISE]}
+    <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={[styles.outside, { minHeight: insets.top + space.huge }]}
+      />
+      <Animated.View
+        style={[styles.sheet, { paddingBottom: insets.bottom }, still ? undefined : RISE]}
+      >
+        <View style={styles.heading}>
+          {icon && <Icon glyph={icon} tone="primary" size="lg" />}
+          <Text role="heading" variant="title" tone="strong" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon={IconX} tone="muted" label={t('dismiss')} onPress={onClose} />
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={flush ? styles.rows : styles.body}
         >
-          <View style={styles.heading}>
-            {icon && <Icon glyph={icon} tone="primary" size="lg" />}
-            <Text role="heading" variant="title" tone="strong" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon={IconX} tone="muted" label={t('dismiss')} onPress={onClose} />
-          </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={flush ? styles.rows : styles.body}
-          >
-            {children}
-          </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </Animated.View>
-      </KeyboardAvoidingView>
-      <ToastHost />
-    </Modal>
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function Sheet({ open, ...panel }: PanelProps & { open: boolean }): ReactElement | null {
+  useEffect(() => {
+    if (open) Keyboard.dismiss();
+  }, [open]);
+  if (!open) return null;
+  return (
+    <Overlay label={panel.title}>
+      <Panel {...panel} />
+    </Overlay>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  backdrop: { flex: 1, overflow: 'hidden', backgroundColor: colors.backdrop },
   outside: { flexGrow: 1 },
   sheet: {
     flexShrink: 1,
