@@ -32,6 +32,11 @@ export default defineConfig({
       },
       {
         extends: true,
+        // It judges the queries of the other projects, so it runs after them.
+        test: { name: 'indexes', include: ['test/indexes.test.ts'], sequence: { groupOrder: 1 } },
+      },
+      {
+        extends: true,
         test: {
           name: 'release',
           include: ['test/release/**/*.test.ts'],

@@ -30,6 +30,15 @@ export const button = (page: Page, name: string | RegExp) =>
 
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
+/** The app's own page still loads and the PBX still answers, but nothing else does. */
+export function cutOffServer(page: Page) {
+  const app = urlOf(testPorts().app);
+  return page.route(
+    (url) => url.origin !== app,
+    (route) => route.abort(),
+  );
+}
+
 export const test = base.extend<{
   /** A company of this test's own: see `newCompany`. */
   company: SeededCompany;

@@ -1,5 +1,5 @@
 import { testServer } from '../support/company';
-import { button, expect, signIn, test } from './fixtures';
+import { button, cutOffServer, expect, signIn, test } from './fixtures';
 
 const storedKeys = (page) =>
   page.evaluate(() => Object.keys(localStorage).filter((key) => !key.startsWith('handset:')));
@@ -79,11 +79,7 @@ test('the session outlasts a restart with no server, and sign-out leaves nothing
   );
   expect(holders).toEqual(['secret:main:offhook.sip-account']);
 
-  const { origin } = new URL(page.url());
-  await page.route(
-    (url) => url.origin !== origin,
-    (route) => route.abort(),
-  );
+  await cutOffServer(page);
   await page.reload();
   await expect(button(page, /^Line registered/)).toBeVisible();
   await button(page, 'Profile').click();

@@ -4,8 +4,6 @@ import base from '../../playwright.config';
 export default defineConfig({
   ...base,
   testDir: '.',
-  outputDir: '../../test-results',
-  globalSetup: '../support/pages-setup.ts',
   timeout: 300_000,
   projects: [
     { name: 'en', use: { locale: 'en-US' } },

@@ -3,7 +3,7 @@ import { DEMO_PROJECT, urlOf } from '../../dev/stack/addresses';
 import { testPorts } from './stack';
 
 /** Ids and states are only ever compared for equality, which Firestore serves with no index. */
-const EQUALITY_ONLY = /Id$|^(kind|status|type|active|role|authorType)$/;
+const EQUALITY_ONLY = /Id$|^(kind|status|type|active|extension|username|numberKey|muteUnattended)$/;
 
 const spell = ({ fieldPath, order, arrayConfig }) => `${fieldPath} ${order ?? arrayConfig}`;
 
