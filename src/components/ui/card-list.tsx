@@ -105,6 +105,7 @@ export function CardList<Item>({
           data={items}
           keyExtractor={keyOf}
           renderItem={renderItem}
+          drawDistance={250}
           onEndReached={list.loadMore}
           refreshControl={refresh}
           keyboardShouldPersistTaps="handled"
