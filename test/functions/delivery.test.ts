@@ -158,10 +158,10 @@ describe.each(['max', 'email'])('a reply by %s', (channel) => {
 
     const stolen = await reply({ attachments: foreign.attachments });
     await settles(stolen, failed('refused'));
-    for (const replyToId of [note, foreign.id, unsent, question.id]) {
+    for (const replyToId of ['__reserved__', note, foreign.id, unsent, question.id]) {
       await settles(await reply({ text: 'Yes', replyToId, quote: 'SECRET' }));
     }
-    expect(await received()).toHaveLength(4);
+    expect(await received()).toHaveLength(5);
     expect(JSON.stringify(await received())).not.toContain('SECRET');
   });
 });
@@ -177,7 +177,9 @@ test('MAX gets a long reply with files in parts within its limits, and a retry r
   ];
   await customer.failNext(null, 'refuse');
   const id = await reply({ text, files, replyToId: (await company.messages())[0].id });
-  await settles(id, failed('blocked'));
+  await settles(id, UNCONFIRMED);
+  // More new tries in all than any one part may have.
+  await customer.failNext('busy', null, 'busy', null, 'busy');
   await retry(id);
   await settles(id);
 
@@ -231,8 +233,12 @@ test('mail stays one thread with one subject both ways, also when the answer com
   expect(await company.stored('clientConversations')).toHaveLength(2);
 });
 
-test('a bounce marks the reply as not delivered, and an oversized mail is never sent', async () => {
+test('a bounced or oversized mail is marked as not delivered, and leaves the customer waiting', async () => {
   const { company, customer, reply, received, settles, retry } = await conversationOn('email');
+  const isWaiting = async () =>
+    (await company.stored('clientConversations'))[0].unansweredAt !== null;
+  await settles(await reply({ text: 'One moment' }));
+  await expect.poll(isWaiting).toBe(false);
   await customer.failNext('bounce');
   const id = await reply({ text: 'Yes' });
   await settles(id, failed('bounced'));
@@ -244,24 +250,25 @@ test('a bounce marks the reply as not delivered, and an oversized mail is never 
   );
   expect((await company.message(id)).delivery).toEqual(failed('bounced'));
 
+  expect(await isWaiting()).toBe(true);
+
   await retry(id);
   await settles(id);
-  expect(await received()).toMatchObject([{ text: 'Yes' }]);
+  expect(await received()).toMatchObject([{ text: 'One moment' }, { text: 'Yes' }]);
+  await expect.poll(isWaiting).toBe(false);
 });
 
 test('a reply on a disconnected channel fails, and a push tells the assignee', async () => {
   const company = await channelCompany();
   const server = testServer();
   const userId = company.employees.boris.id;
-  const { id } = await server.db
-    .collection('clientConversations')
-    .add({
-      companyId: company.id,
-      channel: 'max',
-      address: '7',
-      customerName: 'Lena',
-      assigneeId: userId,
-    });
+  const { id } = await server.db.collection('clientConversations').add({
+    companyId: company.id,
+    channel: 'max',
+    address: '7',
+    customerName: 'Lena',
+    assigneeId: userId,
+  });
   const device = {
     companyId: company.id,
     userId,
@@ -280,4 +287,15 @@ test('a reply on a disconnected channel fails, and a push tells the assignee', a
   expect(send.mock.calls).toMatchObject([
     ['token', { userId, messageId, title: 'Lena', body: 'Ответ не доставлен' }],
   ]);
+});
+
+test('a reply that keeps killing its worker fails and lets the next one through', async () => {
+  const { company, conversationId, reply, received, settles } = await conversationOn('max');
+  const poison = await reply({ text: 'Poison', delivery: { state: 'sending', reason: null } });
+  const queue = { companyId: company.id, waiting: [poison], starts: 3, dueAt: null };
+  await testServer().db.doc(`deliveryQueues/${conversationId}`).set(queue);
+
+  await settles(await reply({ text: 'Next' }));
+  await settles(poison, failed('unreachable'));
+  expect(await received()).toMatchObject([{ text: 'Next' }]);
 });

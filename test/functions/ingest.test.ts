@@ -148,8 +148,18 @@ test('Reply-To names the customer of a website form, and redirects nobody else',
     rawMail({ From: 'no-reply@site.example', 'Reply-To': 'oleg@post.example' }),
   );
   await company.post('email', rawMail({ 'Reply-To': 'other@post.example' }));
+  const form = { From: `wordpress@${company.id}.example`, 'Auto-Submitted': 'auto-generated' };
+  await company.post('email', rawMail({ ...form, 'Reply-To': 'pavel@post.example' }));
+  await company.post(
+    'email',
+    rawMail({ ...form, 'Reply-To': 'away@post.example', 'Auto-Submitted': 'auto-replied' }),
+  );
   const addresses = (await company.stored('clientConversations')).map(({ address }) => address);
-  expect(addresses.sort()).toEqual(['lena@post.example', 'oleg@post.example']);
+  expect(addresses.sort()).toEqual([
+    'lena@post.example',
+    'oleg@post.example',
+    'pavel@post.example',
+  ]);
 });
 
 test('a wrong secret, malformed input and an oversized body are refused and write nothing', async () => {

@@ -31,13 +31,13 @@ const en = {
   tooLong: `A message can have up to ${MAX_TEXT_LENGTH} characters.`,
   tooManyFiles: `A message can have up to ${MAX_ATTACHMENTS} files.`,
   tooLarge: `The files of a message can weigh up to ${MAX_VISITOR_MEGABYTES} MB.`,
-  filesLost: 'The page closed before your files were sent. Please attach them again.',
+  filesLost: 'A file could not be sent. Please attach it again.',
   actionFailed: 'That did not work. Please try again.',
 };
 
 const ru: typeof en = {
   title: 'Напишите нам',
-  subtitle: 'Наш ответ появится здесь',
+  subtitle: 'Ответим в этом чате',
   open: 'Открыть чат',
   openUnread: 'Открыть чат, новых сообщений:',
   close: 'Закрыть чат',
@@ -65,7 +65,7 @@ const ru: typeof en = {
   tooLong: `В сообщении может быть до ${MAX_TEXT_LENGTH} знаков.`,
   tooManyFiles: `В сообщении может быть до ${MAX_ATTACHMENTS} файлов.`,
   tooLarge: `Файлы одного сообщения могут занимать до ${MAX_VISITOR_MEGABYTES} МБ.`,
-  filesLost: 'Страница закрылась раньше, чем ушли файлы. Прикрепите их ещё раз.',
+  filesLost: 'Не удалось отправить файл. Прикрепите его ещё раз.',
   actionFailed: 'Не получилось. Попробуйте ещё раз.',
 };
 

@@ -1,4 +1,10 @@
-import { FieldValue, Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  GrpcStatus,
+  Timestamp,
+  type Firestore,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import { FORMAT_VERSION as v } from '@schemas/document';
 import type { Attachment, Message } from '@schemas/message';
 import { collection, one } from '../core/documents';
@@ -53,7 +59,7 @@ function describe(file: FileContent | RemoteFile): Omit<Attachment, 'id' | 'url'
     : { name: fileName(file.name, '', file.type), type: file.type, sizeBytes: file.sizeBytes };
 }
 
-/** Writes the message unless it is there already. Gives its files as they stand. */
+/** The transaction fails as a whole if the message is there already. Gives its files. */
 async function write(
   db: Firestore,
   tx: Transaction,
@@ -62,12 +68,10 @@ async function write(
 ): Promise<Attachment[]> {
   const { from, text, files, mail, writtenAt, quotedHistory, unsupported, automatic } = inbound;
   const messages = collection(db, 'messages');
-  const [thread, stored, parent] = await Promise.all([
+  const [thread, parent] = await Promise.all([
     readThread(db, tx, from),
-    tx.get(messages.doc(id)).then(one),
     inbound.replyToId ? tx.get(messages.doc(inbound.replyToId)).then(one) : null,
   ]);
-  if (stored) return stored.attachments;
   if (automatic && !thread.conversation) return [];
 
   const sentAt = FieldValue.serverTimestamp();
@@ -121,7 +125,10 @@ export async function ingest(server: Server, inbound: Inbound): Promise<void> {
   const placed = { id: messageIdOf(inbound), companyId: from.companyId, conversationId };
   const attachments = await inTurn(conversationId, () =>
     db.runTransaction((tx) => write(db, tx, placed, inbound), { maxAttempts: 10 }),
-  );
+  ).catch(async (error: { code?: unknown }) => {
+    if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
+    return one(await collection(db, 'messages').doc(placed.id).get())!.attachments;
+  });
 
   try {
     for (const [index, { id, name, url }] of attachments.entries()) {

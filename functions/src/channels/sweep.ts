@@ -1,4 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import { all } from '../core/documents';
 import type { Server } from '../core/server';
 import { settleAll } from '../core/settle-all';
@@ -17,13 +18,14 @@ const PER_RUN = 200;
 
 async function resumeDeliveries(server: Server): Promise<void> {
   const due = deliveryQueues(server.db).where('dueAt', '<=', Timestamp.now());
-  await inGroups(all(await due.limit(PER_RUN).get()), ({ id }) => drain(server, id));
+  await inGroups(all(await due.limit(PER_RUN).get()), ({ id }) =>
+    drain(server, id).catch((error: unknown) => logger.error('A delivery was not resumed', error)),
+  );
 }
 
 async function retryDownloads(server: Server): Promise<void> {
   const due = channelLinks(server.db).where('downloadAt', '<=', Timestamp.now());
-  // In turn, because each file is held in memory.
-  for (const link of all(await due.limit(PER_RUN).get())) await download(server, link);
+  await inGroups(all(await due.limit(PER_RUN).get()), (link) => download(server, link));
 }
 
 async function restoreSubscriptions(server: Server): Promise<void> {

@@ -19,14 +19,19 @@ export type Api = <Name extends keyof VisitorRequests>(
 
 export function createApi(url: string, saved: Saved): Api {
   const post: Api = async (name, input, files = []) => {
-    const request = JSON.stringify({ ...input, do: name, token: saved.get('token') });
-    const form = new FormData();
-    form.set('request', request);
-    for (const file of files) form.append('file', file);
+    const listed = files.map(({ name, type, size }) => ({ name, type, size }));
+    const request = JSON.stringify({
+      ...input,
+      do: name,
+      token: saved.get('token'),
+      files: listed,
+    });
+    const body =
+      files.length > 0 ? new Blob([request, '\n', ...files], { type: 'text/plain' }) : request;
 
     const response = await fetch(url, {
       method: 'POST',
-      body: files.length > 0 ? form : request,
+      body,
       signal: AbortSignal.timeout(files.length > 0 ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS),
     });
     if (response.status === 401) saved.set('token', '');

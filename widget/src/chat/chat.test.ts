@@ -96,3 +96,19 @@ test('on the next page of the site a fresh chat is still polled quickly', async 
   await minutes(1);
   expect(server.calls.length).toBeGreaterThan(30);
 });
+
+test('a file that was moved after it was picked holds up neither its text nor the next message', async () => {
+  const { chat } = visit();
+  const moved = {
+    name: 'plan.pdf',
+    slice: () => ({ arrayBuffer: () => Promise.reject(new Error('Not found')) }),
+  };
+  say(chat, 'The plan', [moved]);
+  say(chat, 'Next');
+  await minutes(1);
+  expect(chat.store.get()).toMatchObject({
+    notice: 'filesLost',
+    unsent: [],
+    messages: [{ text: 'The plan' }, { text: 'Next' }],
+  });
+});

@@ -17,6 +17,20 @@ function newKey(): string {
   return [...bytes].map((byte) => byte.toString(16).padStart(2, '0')).join('');
 }
 
+/** A file that was moved or changed after it was picked fails a request as an outage does. */
+async function stillReadable(files: File[]): Promise<File[]> {
+  const checks = files.map((file) =>
+    file
+      .slice(0, 1)
+      .arrayBuffer()
+      .then(
+        () => [file],
+        () => [],
+      ),
+  );
+  return (await Promise.all(checks)).flat();
+}
+
 /** Sends in order. Without a connection a message waits however long, also across a reload. */
 export function createOutbox(api: Api, saved: Saved, store: Store): Outbox {
   const filesOf = new Map<string, File[]>();
@@ -40,7 +54,7 @@ export function createOutbox(api: Api, saved: Saved, store: Store): Outbox {
   }
 
   async function send({ key, text, replyToId, fileNames }: Unsent): Promise<void> {
-    const files = filesOf.get(key) ?? [];
+    const files = await stillReadable(filesOf.get(key) ?? []);
     if (text || files.length > 0) {
       const who = { name: saved.get('name'), email: saved.get('email') };
       const message = await api('send', { key, text, replyToId, ...who }, files);

@@ -22,6 +22,8 @@ export class Lease {
   /** The provider may have the reply. From the start, if the worker before died while asking. */
   inDoubt: boolean;
   lastSentAt: number;
+  /** Under this lease. */
+  partsSent = 0;
 
   private constructor(
     private readonly db: Firestore,
@@ -81,6 +83,7 @@ export class Lease {
       throw error;
     });
     this.lastSentAt = Date.now();
+    this.partsSent += 1;
     await this.whileHeld((tx) => {
       tx.update(this.ref, { inDoubt: false, dueAt: leaseEnd(), lastSentAt: Timestamp.now() });
       tx.update(channelLinks(this.db).doc(this.messageId), {

@@ -1,5 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import { FORMAT_VERSION as v } from '@schemas/document';
+import { FORMAT_VERSION as v, idSchema } from '@schemas/document';
 import type { Attachment, Message } from '@schemas/message';
 import { collection, one } from '../../core/documents';
 import type { Server } from '../../core/server';
@@ -28,7 +28,8 @@ export async function loadReply({ db, media }: Server, messageId: string): Promi
   const messages = collection(db, 'messages');
   const written = one(await messages.doc(messageId).get());
   if (!written) return null;
-  const { companyId, conversationId, replyToId } = written;
+  const { companyId, conversationId } = written;
+  const replyToId = idSchema.safeParse(written.replyToId).data;
   const linkRef = channelLinks(db).doc(messageId);
   const [conversation, settings, begun, parent, parentLink] = await Promise.all([
     collection(db, 'clientConversations').doc(conversationId).get().then(one),

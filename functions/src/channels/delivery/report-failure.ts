@@ -1,6 +1,5 @@
 import type { ChannelProblem } from '@schemas/actions/channels';
 import { inboxNotice } from '@schemas/inbox-notice';
-import type { Message } from '@schemas/message';
 import { collection, one } from '../../core/documents';
 import type { Server } from '../../core/server';
 import { pushToUser } from '../../push/push-to-user';
@@ -14,9 +13,12 @@ const WORDS = {
 /** Tells the dashboard, and the assignee, who has usually moved on to another customer. */
 export async function reportFailure(
   server: Server,
-  { id, conversationId, authorId }: Message,
+  messageId: string,
   problem: ChannelProblem,
 ): Promise<void> {
+  const reply = one(await collection(server.db, 'messages').doc(messageId).get());
+  if (!reply) return;
+  const { conversationId, authorId, delivery } = reply;
   const conversation = one(
     await collection(server.db, 'clientConversations').doc(conversationId).get(),
   );
@@ -24,7 +26,7 @@ export async function reportFailure(
   await noteProblem(server.db, conversation, problem);
   const userId = conversation.assigneeId ?? authorId;
   await pushToUser(server, userId, (language) => ({
-    ...inboxNotice({ kind: 'message', messageId: id, conversation }, userId, language),
-    body: WORDS[language][problem.kind === 'unconfirmed' ? 'unconfirmed' : 'failed'],
+    ...inboxNotice({ kind: 'message', messageId, conversation }, userId, language),
+    body: WORDS[language][delivery?.state === 'unconfirmed' ? 'unconfirmed' : 'failed'],
   }));
 }

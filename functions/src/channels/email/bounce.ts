@@ -1,5 +1,6 @@
 import { collection, one } from '../../core/documents';
 import type { Server } from '../../core/server';
+import { followConversation } from '../../inbox';
 import { reportFailure } from '../delivery/report-failure';
 import { channelLinks, type ChannelLink } from '../links';
 import type { Mail } from './parse-mail';
@@ -24,5 +25,7 @@ export async function markBounced(
     tx.update(replyRef, { delivery: { state: 'failed', reason: 'bounced' } });
     return reply;
   });
-  if (bounced) await reportFailure(server, bounced, { kind: 'bounced', detail: '' });
+  if (!bounced) return;
+  await followConversation(server, bounced);
+  await reportFailure(server, id, { kind: 'bounced', detail: '' });
 }

@@ -1,7 +1,7 @@
 import type { Email } from 'postal-mime';
 
 /** A `report` is a mail server's word that is no failure, such as "delayed". */
-export type MailKind = 'personal' | 'automatic' | 'bounce' | 'report';
+export type MailKind = 'personal' | 'auto-reply' | 'generated' | 'bounce' | 'report';
 
 /** `reportText` is the mail's text together with its machine-readable parts. */
 export function kindOfMail({ headers, from }: Email, reportText: () => string): MailKind {
@@ -24,13 +24,15 @@ export function kindOfMail({ headers, from }: Email, reportText: () => string): 
     return failed ? 'bounce' : 'report';
   }
 
-  const isAutomatic =
+  const isAutoReply =
     hasNoReturnPath ||
-    has('auto-submitted', /^(?!no\b)./i) ||
-    has('precedence', /^(bulk|junk|auto_reply)$/i) ||
+    has('auto-submitted', /^auto-replied/i) ||
+    has('precedence', /^auto_reply$/i) ||
     has('x-autoreply') ||
     has('x-autorespond') ||
     has('content-type', /^multipart\/report/i) ||
     (has('x-auto-response-suppress') && has('subject', /^automatic reply:/i));
-  return isAutomatic ? 'automatic' : 'personal';
+  if (isAutoReply) return 'auto-reply';
+  const isGenerated = has('auto-submitted', /^(?!no\b)./i) || has('precedence', /^(bulk|junk)$/i);
+  return isGenerated ? 'generated' : 'personal';
 }

@@ -47,23 +47,20 @@ test('HTML becomes plain text that shows where a link leads, with its quote fold
   expect(mail.quotedHistory).toBe('> Earlier');
 });
 
-test('HTML nested without end does not stop the text before it', async () => {
-  const { text } = await parse(
-    FROM,
-    'Content-Type: text/html',
-    '',
-    `Hello${'<div>'.repeat(10_000)}`,
-  );
-  expect(text).toMatch(/^Hello/);
+test('tags that are never closed lose no line and do not swell the text', async () => {
+  const textOf = async (html) => (await parse(FROM, 'Content-Type: text/html', '', html)).text;
+  expect(await textOf('<font>Line<br>'.repeat(400))).toBe('Line\n'.repeat(400).trim());
+  expect(await textOf(`${'<b>'.repeat(500_000)}Hello`)).toBe('Hello');
+  expect(await textOf('<blockquote>'.repeat(300) + 'A<br>B')).toBe('> A\n> B');
 });
 
 test.each([
-  ['Auto-Submitted: auto-replied', 'automatic'],
+  ['Auto-Submitted: auto-replied', 'auto-reply'],
   ['Auto-Submitted: No', 'personal'],
-  ['Precedence: bulk', 'automatic'],
+  ['Precedence: bulk', 'generated'],
   ['Precedence: list', 'personal'],
-  ['X-Autoreply: yes', 'automatic'],
-  ['Return-Path: <>', 'automatic'],
+  ['X-Autoreply: yes', 'auto-reply'],
+  ['Return-Path: <>', 'auto-reply'],
   ['X-Auto-Response-Suppress: All', 'personal'],
   ['X-Failed-Recipients: a@b.example', 'bounce'],
 ])('a mail with "%s" is %s', async (header, kind) => {

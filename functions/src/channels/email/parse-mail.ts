@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import type { Address, Attachment } from 'postal-mime';
 import { mailboxSchema } from '@schemas/channel-settings';
 import { fileName, type FileContent } from '../files/file-content';
+import { textOfHtml } from './html-text';
 import { kindOfMail, type MailKind } from './mail-kind';
 import { messageIdsIn, ownMessageIdsIn, shortenReferences } from './message-ids';
 import { splitQuotedHistory } from './quoted-history';
@@ -37,23 +38,6 @@ function mailboxOf(address: Address | undefined): Mailbox | null {
 function fileOf({ filename, mimeType, content }: Attachment): FileContent {
   const bytes = Buffer.from(content as ArrayBuffer);
   return { name: fileName(filename, mimeType), mimeType, bytes };
-}
-
-async function textOfHtml(html: string): Promise<string> {
-  const { convert } = await import('html-to-text');
-  const asWritten = { uppercase: false };
-  const ownLine = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
-  return convert(html, {
-    wordwrap: false,
-    limits: { maxDepth: 300, maxInputLength: html.length },
-    selectors: [
-      ...['img', 'title'].map((selector) => ({ selector, format: 'skip' })),
-      ...[1, 2, 3, 4, 5, 6].map((level) => ({ selector: `h${level}`, options: asWritten })),
-      { selector: 'a', options: { hideLinkHrefIfSameAsText: true } },
-      // Cells would run together, and a phone has no room for columns.
-      ...['td', 'th'].map((selector) => ({ selector, format: 'block', options: ownLine })),
-    ],
-  });
 }
 
 /** Reads raw MIME. Whatever the mail was written in, what comes out is plain text. */

@@ -18,8 +18,11 @@ const NO_REPLY = /^(no|do[-_.]?not)[-_.]?reply/;
 /** A website's form writes from an address that nobody reads, and names the person in Reply-To. */
 function customerOf({ from, replyTo }: Mail, ownAddress: string | undefined): Mailbox | null {
   if (!from) throw new HttpRefusal(400, 'The mail has no From address');
-  const isRelayed = from.address === ownAddress || NO_REPLY.test(from.address);
-  const customer = isRelayed && replyTo ? replyTo : from;
+  const domain = ownAddress?.split('@')[1];
+  const isInside = ({ address }: Mailbox): boolean =>
+    address.endsWith(`@${domain}`) || address.endsWith(`.${domain}`);
+  const isRelay = isInside(from) || NO_REPLY.test(from.address);
+  const customer = isRelay && replyTo && !isInside(replyTo) ? replyTo : from;
   return customer.address === ownAddress ? null : customer;
 }
 
@@ -60,6 +63,7 @@ export async function receiveMail(
   if (!customer) return;
   // Our mail had one recipient, so whoever answers it reads that mailbox, under any address.
   const address = ourParent?.address ?? customer.address;
+  const isFromForm = customer.address !== mail.from?.address;
   const subject = cut(mail.subject, MAX_SUBJECT_LENGTH);
 
   await ingest(server, {
@@ -70,7 +74,7 @@ export async function receiveMail(
     providerId: mail.messageId,
     replyToId: parent?.id,
     writtenAt: mail.writtenAt,
-    automatic: mail.kind === 'automatic',
+    automatic: mail.kind === 'auto-reply' || (mail.kind === 'generated' && !isFromForm),
     mail: { id: mail.messageId, subject, references: mail.references },
     maxReplyBytes: email ? maxReplyBytes(email) : undefined,
   });

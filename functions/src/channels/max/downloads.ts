@@ -5,6 +5,7 @@ import type { Server } from '../../core/server';
 import { problemOf } from '../channel-error';
 import { fileName } from '../files/file-content';
 import { storeFile } from '../files/store-file';
+import { inTransferSlot } from '../files/transfer-slot';
 import { noteProblem } from '../health';
 import { channelLinks, type ChannelLink } from '../links';
 import { dialMax } from './api';
@@ -19,12 +20,18 @@ export async function download(server: Server, link: ChannelLink): Promise<void>
 
   for (const file of wanted) {
     try {
-      const { body, contentType } = await dialMax(server, {
-        url: file.url,
-        maxBytes: MAX_ATTACHMENT_BYTES,
+      await inTransferSlot(async () => {
+        const { body, contentType } = await dialMax(server, {
+          url: file.url,
+          maxBytes: MAX_ATTACHMENT_BYTES,
+        });
+        const name = fileName(
+          file.name,
+          contentType,
+          /^(image|video|audio)/.exec(contentType)?.[0],
+        );
+        await storeFile(server, link, file.fileId, { name, bytes: body });
       });
-      const name = fileName(file.name, contentType, /^(image|video|audio)/.exec(contentType)?.[0]);
-      await storeFile(server, link, file.fileId, { name, bytes: body });
     } catch (error) {
       const { kind, detail } = problemOf(error);
       await noteProblem(server.db, link, { kind: 'file-not-stored', detail });

@@ -20,7 +20,7 @@ export function createWebChat(server: Server): HttpsFunction {
   const maxBytes = MAX_VISITOR_BYTES + MAX_JSON_BYTES;
 
   return publicEndpoint(
-    { maxBytes, memory: '2GiB', concurrency: 40, maxInstances: 20 },
+    { maxBytes, memory: '2GiB', concurrency: 15, maxInstances: 40 },
     async (http) => {
       const { companyId, header, setResponseHeader } = http;
       // Any page may read a refusal, so the widget can say why. No request carries cookies.
@@ -33,7 +33,7 @@ export function createWebChat(server: Server): HttpsFunction {
       if (!visitorKey || !web?.origins.includes(header('origin') ?? '')) {
         throw new HttpRefusal(403, 'This website is not listed in the dashboard');
       }
-      const request = await readVisitorRequest(http);
+      const request = readVisitorRequest(http.body);
       if (request.do === 'start') return { token: newVisitorToken(visitorKey) };
 
       const address = visitorOfToken(visitorKey, request.token);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema, timeSchema } from '@schemas/document';
 import { MAX_ATTACHMENTS, MAX_TEXT_LENGTH, REACTION_EMOJI } from '@schemas/message';
 import { MAX_DETAIL_LENGTH } from '@schemas/web-chat';
-import { HttpRefusal, parseJson, type PublicRequest } from '../../core/http';
+import { HttpRefusal, parseJson } from '../../core/http';
 import { fileName, type FileContent } from '../files/file-content';
 
 export const MAX_JSON_BYTES = 100_000;
@@ -35,27 +35,28 @@ const visitorRequest = z.discriminatedUnion('do', [
 
 export type VisitorRequest = z.output<typeof visitorRequest> & { files: FileContent[] };
 
-async function readForm(body: Buffer, type: string): Promise<[json: string, files: FileContent[]]> {
-  const { Response } = await import('undici');
-  const form = await new Response(body, { headers: { 'content-type': type } })
-    .formData()
-    .catch(() => {
-      throw new HttpRefusal(400, 'The form cannot be read');
-    });
-  const parts = form.getAll('file').filter((part) => typeof part !== 'string');
-  if (parts.length > MAX_ATTACHMENTS) throw new HttpRefusal(413, 'Too many files');
-  const files = parts.map(async (part) => ({
-    name: fileName(part.name, part.type),
-    mimeType: part.type,
-    bytes: Buffer.from(await part.arrayBuffer()),
-  }));
-  return [String(form.get('request')), await Promise.all(files)];
-}
+const fileList = z.object({
+  files: z
+    .array(z.object({ name: z.string(), type: z.string(), size: z.int().min(0) }))
+    .max(MAX_ATTACHMENTS)
+    .default([]),
+});
 
-/** Plain text or a form, because a browser sends either across origins without asking first. */
-export async function readVisitorRequest({ body, header }: PublicRequest): Promise<VisitorRequest> {
-  const type = header('content-type') ?? '';
-  const [json, files] = type.startsWith('multipart/') ? await readForm(body, type) : [body, []];
+/**
+ * A body is one line of JSON, followed by the bytes of the files that it lists. A browser sends
+ * that across origins without asking first, and reading it costs a stranger's upload no parsing.
+ */
+export function readVisitorRequest(body: Buffer): VisitorRequest {
+  const lineEnd = body.indexOf('\n');
+  const json = lineEnd < 0 ? body : body.subarray(0, lineEnd + 1);
   if (json.length > MAX_JSON_BYTES) throw new HttpRefusal(413, 'The message is too long');
+
+  let end = json.length;
+  const files = parseJson(fileList, json).files.map(({ name, type, size }) => ({
+    name: fileName(name, type),
+    mimeType: type,
+    bytes: body.subarray(end, (end += size)),
+  }));
+  if (end !== body.length) throw new HttpRefusal(400, 'The files are not of the listed sizes');
   return { ...parseJson(visitorRequest, json), files };
 }
