@@ -31,7 +31,7 @@ async function conversationOn(channel) {
     received: async () => (await customer.read()).filter(({ fromCustomer }) => !fromCustomer),
     settles: (id, delivery = DELIVERED) =>
       expect
-        .poll(async () => (await company.message(id)).delivery, { interval: 200 })
+        .poll(async () => (await company.message(id)).delivery, { interval: 200, timeout: 80_000 })
         .toEqual(delivery),
     retry: async (messageId, who = 'anna') =>
       (await clientOf(company.employees[who])).perform('delivery.retry', { messageId }),

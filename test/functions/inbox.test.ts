@@ -127,7 +127,13 @@ describe('a conversation', () => {
     for (const at of [2000, 4000, 5000])
       await customerSays(company, { address: 'wait', at, text: `at ${at}` });
     const afterReplyAt = async (sentAt) => {
-      const reply = { id: `reply-${sentAt}`, authorType: 'employee', text: `reply ${sentAt}`, sentAt, delivery: { state: 'delivered', reason: null } } as const;
+      const reply = {
+        id: `reply-${sentAt}`,
+        authorType: 'employee',
+        text: `reply ${sentAt}`,
+        sentAt,
+        delivery: { state: 'delivered', reason: null },
+      } as const;
       await followConversation(testServer(), { ...(await storedMessage(messageId)), ...reply });
       const { unansweredAt, preview } = await storedConversation(conversationId);
       return [unansweredAt, preview.text];

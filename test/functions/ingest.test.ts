@@ -46,6 +46,11 @@ test(
       Array(20).fill(10),
     );
     expect(await company.stored('customers')).toHaveLength(20);
+
+    // Its trigger queues behind the other 200, so the next test starts on a quiet emulator.
+    const customer = company.customer('max', '1');
+    await company.reply(customer.conversationId, { text: 'Received' });
+    await expect.poll(customer.read, { timeout: 120_000 }).toMatchObject([{ text: 'Received' }]);
   },
 );
 
