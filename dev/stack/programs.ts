@@ -18,10 +18,6 @@ interface Program {
   ready?: RegExp;
 }
 
-export function logFileOf(name: string): string {
-  return path.join(STATE_ROOT, `${name}.log`);
-}
-
 /** Runs a program with its output in a log file. It and its children end with the stack. */
 export function runProgram(context: StackContext, program: Program): Promise<void> {
   const { name, command, args, cwd, env, ready } = program;
@@ -48,7 +44,7 @@ export function runProgram(context: StackContext, program: Program): Promise<voi
   return new Promise((resolve, reject) => {
     let recent = '';
     const read = (chunk: Buffer): void => {
-      appendFileSync(logFileOf(name), chunk, { flag: recent ? 'a' : 'w' });
+      appendFileSync(path.join(STATE_ROOT, `${name}.log`), chunk, { flag: recent ? 'a' : 'w' });
       recent = (recent + chunk.toString()).slice(-4000);
       if (ready?.test(recent)) resolve();
     };

@@ -1,6 +1,8 @@
 import { fills, palettes } from '@/constants/colors';
 import { radius, shadow, space, TOUCH, typography } from '@/constants/tokens';
 
+const SYSTEM_FONT = "-apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, system-ui, sans-serif";
+
 function define<Name extends string, Value>(
   prefix: string,
   tokens: Record<Name, Value>,
@@ -25,6 +27,6 @@ export function applyTokens(): void {
     'font-',
     typography,
     ({ fontWeight, fontSize, lineHeight }) =>
-      `${fontWeight} ${fontSize / 16}rem / ${lineHeight / 16}rem system-ui, sans-serif`,
+      `${fontWeight} ${fontSize / 16}rem / ${lineHeight / 16}rem ${SYSTEM_FONT}`,
   );
 }

@@ -38,7 +38,10 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   );
 }
 
-/** A dialog that covers the whole of the screen that it is used in. */
+/**
+ * A dialog that covers the whole of its screen. The host draws the children one commit later, so
+ * they see only its contexts, and a text input must keep its state inside, as `FormField` does.
+ */
 export function Overlay({ label, children }: { label: string; children: ReactNode }): null {
   const id = useId();
   const setLayers = useContext(LayersContext);
