@@ -4,6 +4,9 @@ export const MAX_ATTACHMENTS = 5;
 export const MAX_TEXT_LENGTH = 10_000;
 export const MAX_QUOTE_LENGTH = 1000;
 
+/** The server deletes an uploaded file that no message has carried for this long. */
+export const UNSENT_UPLOAD_KEPT_MS = 30 * 24 * 3_600_000;
+
 export const REACTION_EMOJI = ['👍', '❤️', '🤣', '🎉', '🤔', '🙏'] as const;
 export type ReactionEmoji = (typeof REACTION_EMOJI)[number];
 

@@ -1,14 +1,17 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
 import { createMessage } from '@/api-client/messages';
-import { playChat, say } from '../../dev/seed/chat-script';
+import { createCourier } from '@/services/outbox/courier';
+import { counted, playChat, say } from '../../dev/seed/chat-script';
 import { customerWrites } from '../../dev/seed/customer-writes';
 import { afterTeamMessage, eraseChatData } from '../../functions/src/chat';
+import { sweepInbox } from '../../functions/src/inbox';
 import { fileKey } from '../../functions/src/media/file-key';
 import { newMessage } from '../support/chat-account';
 import { act, chatOf, messageOf, refusal } from '../support/chat-server';
 import { clientOf } from '../support/client';
 import { newCompany, testServer } from '../support/company';
+import { conversationOf } from '../support/inbox';
 
 const MB = 1024 * 1024;
 const file = { type: 'file', name: 'salary.txt', content: 'Confidential' } as const;
@@ -22,8 +25,12 @@ beforeEach(async () => {
   } = await newCompany());
 });
 
-async function post(author, conversationId, attachment) {
-  const message = { ...newMessage(randomUUID(), { conversationId }), attachments: [attachment] };
+async function post(author, conversationId, attachment, kind: any = 'team') {
+  const message = {
+    ...newMessage(randomUUID(), { conversationId }),
+    kind,
+    attachments: [attachment],
+  };
   await createMessage(
     (await clientOf(author)).backend,
     { companyId, authorId: author.id },
@@ -60,6 +67,66 @@ it('brings 49 MB to a colleague, and grants no upload of more than 50', async ()
     await receiver.perform('chat.fileLink', { messageId, fileId: 'f1' }),
   );
   expect(body.equals(Buffer.from(await response.arrayBuffer()))).toBe(true);
+});
+
+/** Uploads a file as the app does, and gives the attachment that names it. */
+async function upload(place, fileId, body) {
+  const request = { ...place, fileId, sizeBytes: body.length };
+  const { uploadUrl, headers, url } = await act(anna, 'chat.grantUpload', request);
+  await fetch(uploadUrl, { method: 'PUT', headers, body });
+  return { id: fileId, type: 'file', name: 'price.txt', sizeBytes: body.length, url };
+}
+
+const openUploadsIn = async ({ conversationId }) =>
+  (await server.db.collection('openUploads').where('conversationId', '==', conversationId).get())
+    .docs;
+
+it.each(['team', 'client'])(
+  'lets a %s file be uploaded again only until it is sent',
+  async (kind) => {
+    const conversationId =
+      kind === 'team'
+        ? await playChat(server, { members: [anna, boris] })
+        : (await conversationOf(anna)).conversationId;
+    const place = { kind, conversationId };
+    await upload(place, 'f1', '100');
+    const attachment: any = await upload(place, 'f1', '100');
+    const id = await post(anna, conversationId, attachment, kind);
+    await expect.poll(async () => (await openUploadsIn(place)).length, { timeout: 60_000 }).toBe(0);
+    expect(await refusal(upload(place, 'f1', '999'))).toBe('forbidden');
+
+    // A phone that never heard of the arrival takes the refusal for what it is.
+    const { backend, perform } = await clientOf(anna);
+    const platform = { media: {}, unsentFiles: { locate: async () => 'file:///price.txt' } };
+    const courier = createCourier({ backend, perform, platform, userId: anna.id } as any);
+    expect(await courier.upload({ id, ...place } as any, attachment, null)).toBe(attachment.url);
+  },
+);
+
+it('deletes an upload that stayed unsent for a month, and never one that a message carries', async () => {
+  const place = {
+    kind: 'team',
+    conversationId: await playChat(server, { members: [anna, boris] }),
+  } as const;
+  const sent = await upload(place, 'sent', 'a');
+  await upload(place, 'cancelled', 'b');
+  await upload(place, 'resumed', 'c');
+  const opened = await openUploadsIn(place);
+  await counted(server, await post(anna, place.conversationId, sent));
+  // This also reopens the sent one, as if its trigger had never run.
+  const grantedAt = new Date(Date.now() - 31 * 86_400_000);
+  for (const entry of opened) await entry.ref.set({ ...entry.data(), grantedAt });
+  await upload(place, 'resumed', 'c');
+
+  await sweepInbox(server);
+  const origin = { ...place, companyId, authorType: 'employee', authorId: anna.id } as const;
+  const stored = async (id) => (await server.media.read(fileKey(origin, id)))?.toString();
+  expect(await Promise.all(['sent', 'cancelled', 'resumed'].map(stored))).toEqual([
+    'a',
+    undefined,
+    'c',
+  ]);
+  expect(await openUploadsIn(place)).toHaveLength(1);
 });
 
 it('gives a chat’s file to its members alone, even if a message elsewhere names it', async () => {

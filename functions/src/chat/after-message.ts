@@ -3,6 +3,7 @@ import { previewOf, type Message } from '@schemas/message';
 import type { TeamChat } from '@schemas/team-chat';
 import { collection, one } from '../core/documents';
 import type { Server } from '../core/server';
+import { closeUploads } from '../media/open-uploads';
 import { announceMessage } from './announce';
 import { changeChat, without, type ChatChange } from './change-chat';
 import { addToIndex, messageIndex } from './message-index';
@@ -42,6 +43,7 @@ async function quotesFalsely(db: Firestore, message: Message): Promise<boolean> 
 export async function afterTeamMessage(server: Server, message: Message): Promise<void> {
   const { db } = server;
   const ref = collection(db, 'messages').doc(message.id);
+  await closeUploads(db, message);
 
   const before = await changeChat(db, message.conversationId, async (chat, batch) => {
     const [stored, counted] = await db.getAll(ref, messageIndex(db).doc(message.id));

@@ -3,6 +3,8 @@ import type { Message } from '@schemas/message';
 import type { User } from '@schemas/user';
 import type { Handlers } from '../core/serve-actions';
 import type { Server } from '../core/server';
+import { settleAll } from '../core/settle-all';
+import { closeUploads, sweepUploads } from '../media/open-uploads';
 import { announce } from './announce';
 import { claim, close, markRead, take, transfer } from './conversations';
 import { mergeCustomers, saveCustomer } from './customers';
@@ -36,10 +38,11 @@ export const inboxHandlers: Handlers<typeof inboxActions, User> = {
 /** What the inbox does after any message of a client conversation is stored. Repeatable. */
 export function followConversation(server: Server, message: Message): Promise<void> {
   return message.authorType === 'employee'
-    ? noteReply(server.db, message)
+    ? settleAll([noteReply(server.db, message), closeUploads(server.db, message)])
     : announce(server, message);
 }
 
-export function sweepInbox({ db }: Server): Promise<void> {
-  return linkPendingCalls(db);
+/** Finishes what was left half done: linking a number's calls, and files that were never sent. */
+export function sweepInbox(server: Server): Promise<void> {
+  return settleAll([linkPendingCalls(server.db), sweepUploads(server)]);
 }

@@ -4,6 +4,7 @@ import { requireReadableMessage, requireWriter } from '../chat/access';
 import { refuse } from '../core/refuse';
 import type { Handlers } from '../core/serve-actions';
 import { fileKey } from './file-key';
+import { openUpload } from './open-uploads';
 
 type MediaActions = Pick<typeof chatActions, 'chat.grantUpload' | 'chat.fileLink'>;
 
@@ -16,7 +17,9 @@ export const mediaHandlers: Handlers<MediaActions, User> = {
       authorType: 'employee',
       authorId: user.id,
     } as const;
-    return media.grantUpload(fileKey({ ...place, ...author }, fileId), sizeBytes);
+    const key = fileKey({ ...place, ...author }, fileId);
+    await openUpload(db, media, { ...place, key });
+    return media.grantUpload(key, sizeBytes);
   },
 
   async 'chat.fileLink'({ db, media }, user, { messageId, fileId }) {

@@ -1,4 +1,4 @@
-import type { Attachment } from '@schemas/message';
+import type { Attachment, Message } from '@schemas/message';
 import { createMessage, fetchMessage, type NewMessage } from '@/api-client/messages';
 import { reasonOf, RefusalError } from '@/api-client/refusal-error';
 import type { Upload } from '@/platform/media-store';
@@ -28,9 +28,10 @@ export function createCourier(
   const { media, unsentFiles } = account.platform;
 
   /** An author may always ask for their own message, unless their sign-in has died. */
-  async function hasArrived(id: string): Promise<boolean> {
+  async function arrived(id: string): Promise<Message | null> {
     try {
-      return (await fetchMessage(backend, id))?.authorId === authorId;
+      const message = await fetchMessage(backend, id);
+      return message?.authorId === authorId ? message : null;
     } catch (error) {
       account.noteRefusal(error);
       throw reasonOf(error) === 'forbidden' ? new RefusalError({ reason: 'expired' }) : error;
@@ -40,7 +41,7 @@ export function createCourier(
   return {
     deliver: (message) =>
       createMessage(backend, { companyId, authorId }, message).catch(async (error: unknown) => {
-        if (!(await hasArrived(message.id))) throw error;
+        if (!(await arrived(message.id))) throw error;
       }),
 
     async upload({ id: messageId, kind, conversationId }, file, watch) {
@@ -48,8 +49,16 @@ export function createCourier(
       const uri = await unsentFiles.locate(file);
       if (!uri) throw new RefusalError({ reason: 'file-gone' });
       const request = { kind, conversationId, fileId: file.id, sizeBytes: file.sizeBytes };
-      const grant = await account.perform('chat.grantUpload', request);
-      return (await media.upload({ ...file, uri }, { messageId, grant, ...watch })).url;
+      try {
+        const grant = await account.perform('chat.grantUpload', request);
+        return (await media.upload({ ...file, uri }, { messageId, grant, ...watch })).url;
+      } catch (error) {
+        // A message may have arrived without the phone hearing of it, and its files get no grant.
+        const sent = reasonOf(error) === 'forbidden' ? await arrived(messageId) : null;
+        const url = sent?.attachments.find(({ id }) => id === file.id)?.url;
+        if (!url) throw error;
+        return url;
+      }
     },
 
     release: (file) => unsentFiles.remove(file.id),

@@ -154,6 +154,20 @@ describe('an upload', () => {
     expect(courier.release).toHaveBeenCalledOnce();
   });
 
+  it.each([
+    [1, 1],
+    [40, 2],
+  ])('whose message is retried after %i days goes up %i times in all', async (days, times) => {
+    const { courier, outbox, arrived } = start();
+    for (let count = 0; count < 3; count++)
+      courier.deliver.mockImplementationOnce(refused('unknown'));
+    await outbox.send(newMessage('a', { withFile: true }));
+    await wait(days * 86_400);
+    outbox.retry('a');
+    await wait();
+    expect([arrived, courier.upload.mock.calls.length]).toEqual([['a'], times]);
+  });
+
   it('to a chat that the user has lost fails, and says why', async () => {
     const { courier, outbox } = start();
     courier.upload.mockImplementation(refused('forbidden'));

@@ -35,6 +35,7 @@ export function startOutbox(
   /** Starts each conversation's first upload and first delivery. */
   function advance(): void {
     if (closed || !network.getState().online) return;
+    for (const item of queue.due()) uploads.forgetIfOld(item);
     const [uploading, blocked] = [new Set<string>(), new Set<string>()];
     for (const item of queue.due()) {
       const { id, conversationId } = item;

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { totalBytes, type Attachment } from '@schemas/message';
+import { totalBytes, UNSENT_UPLOAD_KEPT_MS, type Attachment } from '@schemas/message';
 import { reasonOf } from '@/api-client/refusal-error';
 import type { DiagnosticLog } from '../diagnostics/diagnostic-log';
 import type { Courier } from './courier';
@@ -11,6 +11,7 @@ const HOLDS_PLACE_MS = 5000;
 const STALLED_MS = 60_000;
 const FIRST_REST_MS = 2000;
 const LONGEST_REST_MS = 60_000;
+const TRUSTED_FOR_MS = UNSENT_UPLOAD_KEPT_MS / 3;
 
 /** Trying again cannot cure these. Any other failure leaves the message pending. */
 const FINAL_REASONS = ['forbidden', 'invalid', 'file-gone', 'no-media-store'];
@@ -19,6 +20,8 @@ export interface Uploads {
   /** By message: the share of its bytes that has gone out, while an upload runs. */
   progress: StoreApi<Record<string, number | undefined>>;
   holdsPlace(item: OutboxItem): boolean;
+  /** Has a message that waited for long upload again, before the server deletes its files. */
+  forgetIfOld(item: OutboxItem): void;
   attempt(item: OutboxItem): Attempt;
 }
 
@@ -33,6 +36,7 @@ export function createUploads(
   const progress = createStore<Record<string, number | undefined>>(() => ({}));
   /** The messages that lost their place, with the rest that follows their next failure. */
   const delayed = new Map<string, number>();
+  const forgottenAt = new Map<string, number>();
 
   function stepAside(id: string, nextRestMs = delayed.get(id) ?? FIRST_REST_MS): void {
     delayed.set(id, nextRestMs);
@@ -91,6 +95,14 @@ export function createUploads(
   return {
     progress,
     holdsPlace: ({ id }) => !delayed.has(id),
+
+    forgetIfOld({ id, queuedAt, attachments }) {
+      const age = Date.now() - (forgottenAt.get(id) ?? queuedAt);
+      if (attachments.length === 0 || age < TRUSTED_FOR_MS) return;
+      forgottenAt.set(id, Date.now());
+      queue.update(id, { attachments: attachments.map((file) => ({ ...file, url: '' })) });
+    },
+
     attempt: (item) => async (signal) => {
       const patience = setTimeout(() => stepAside(item.id), HOLDS_PLACE_MS);
       try {
