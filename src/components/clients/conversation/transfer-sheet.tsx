@@ -1,18 +1,21 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import IconUserShare from '@tabler/icons-react-native/IconUserShare';
 import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MAX_NOTE_LENGTH } from '@schemas/actions/inbox';
+import { inboxActions, MAX_NOTE_LENGTH } from '@schemas/actions/inbox';
 import type { User } from '@schemas/user';
 import { Button } from '@/components/ui/button';
 import { ColleaguePicker } from '@/components/ui/colleague-picker';
-import { InputBox } from '@/components/ui/input-box';
+import { FormField } from '@/components/ui/form-field';
 import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { TOUCH } from '@/constants/tokens';
 import { useAction } from '@/hooks/use-action';
+
+const noteSchema = inboxActions['inbox.transfer'].input.pick({ note: true });
 
 interface TransferSheetProps {
   conversationId: string;
@@ -25,11 +28,14 @@ export function TransferSheet({ conversationId, ...sheet }: TransferSheetProps):
   const { t } = useTranslation('inbox');
   const navigation = useNavigation();
   const [to, setTo] = useState<User | null>(null);
-  const [note, setNote] = useState('');
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(noteSchema),
+    defaultValues: { note: '' },
+    mode: 'onChange',
+  });
   const transfer = useAction('inbox.transfer');
-  const tooLong = note.trim().length > MAX_NOTE_LENGTH;
 
-  function send({ id, displayName }: User): void {
+  function send({ id, displayName }: User, note: string): void {
     const onSuccess = (): void => {
       sheet.onClose();
       showToast(t('transfer.done', { name: displayName }));
@@ -41,28 +47,19 @@ export function TransferSheet({ conversationId, ...sheet }: TransferSheetProps):
   // Until someone is picked, the search needs all the room that the keyboard leaves.
   const footer = to && (
     <>
-      <Text aria-hidden variant="detail" weight="medium">
-        {t('transfer.note')}
-      </Text>
-      <InputBox
+      <FormField
         multiline
+        control={control}
+        name="note"
         label={t('transfer.note')}
         placeholder={t('transfer.noteHint')}
-        value={note}
-        invalid={tooLong}
-        onChangeText={setNote}
+        invalidText={t('transfer.tooLong', { most: MAX_NOTE_LENGTH })}
         style={styles.note}
       />
-      {tooLong && (
-        <Text role="alert" variant="detail" tone="danger">
-          {t('transfer.tooLong', { most: MAX_NOTE_LENGTH })}
-        </Text>
-      )}
       <Button
         label={t('menu.transfer')}
-        disabled={tooLong}
         busy={transfer.isPending}
-        onPress={() => send(to)}
+        onPress={() => void handleSubmit(({ note }) => send(to, note))()}
       />
     </>
   );
