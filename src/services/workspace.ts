@@ -34,7 +34,7 @@ export function startWorkspace(account: Account): Workspace {
     calling,
     audio: startAudio(account),
     chat,
-    inbox: startInbox(account, directory, chat),
+    inbox: startInbox(account, chat),
     device: startDeviceReport(account, calling.line.store),
     unsentCount: () => calling.unsentCount() + chat.unsentCount(),
     async sync() {

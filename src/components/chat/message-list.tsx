@@ -25,8 +25,6 @@ export interface ListOptions {
   renderSystem?: (message: Message) => ReactElement;
   /** Gets the unread marker above it, and is scrolled to. */
   firstUnreadId?: string | null;
-  /** The user has scrolled to the oldest row. The window pages by itself. */
-  onReachTop?: () => void;
   /** Stands in for "No messages yet". */
   empty?: ReactElement;
 }
@@ -50,7 +48,6 @@ export function MessageList({
   sentCount,
   renderSystem,
   firstUnreadId,
-  onReachTop,
   empty,
 }: ListOptions & { rows: TimelineRow[]; sentCount: number }): ReactElement {
   const styles = useStyles();
@@ -114,10 +111,7 @@ export function MessageList({
           },
           onScrollToIndexFailed,
           onEndReachedThreshold: 0.5,
-          onEndReached() {
-            window.loadMore();
-            onReachTop?.();
-          },
+          onEndReached: window.loadMore,
           onScroll({ contentOffset: { y } }) {
             if (noteOffset(y)) window.loadNewer();
           },

@@ -27,7 +27,6 @@ interface TimelineProps extends MessageOptions, ListOptions {
   entries?: TimelineEntry[];
   /** Narrows what may be replied to and quoted. Only the destination's messages ever may. */
   mayQuote?: (message: Message) => boolean;
-  aboveComposer?: ReactNode;
   /** Replaces the composer where the user may not write. Their draft then shows as not sent. */
   blocked?: ReactNode;
   /** Replaces the composer for a while, as search does. */
@@ -78,10 +77,7 @@ export function Timeline(props: TimelineProps): ReactElement {
       {blocked}
     </>
   ) : (
-    <>
-      {props.aboveComposer}
-      <Composer destination={destination} onSend={afterSend} />
-    </>
+    <Composer destination={destination} onSend={afterSend} />
   );
 
   return (

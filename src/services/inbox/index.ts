@@ -1,7 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { conversationSets, countConversations } from '@/api-client/conversations';
 import type { Chat } from '../chat';
-import type { Directory } from '../directory/directory';
 import type { Account } from '../session/account';
 import { followCount } from './badge';
 import { createCustomerHistory, type CustomerHistory } from './customer-history';
@@ -18,11 +17,7 @@ export interface Inbox extends FollowedLists {
   unreadCount: StoreApi<number>;
 }
 
-export function startInbox(
-  account: Account,
-  _directory: Directory,
-  chat: Pick<Chat, 'notices'>,
-): Inbox {
+export function startInbox(account: Account, chat: Pick<Chat, 'notices'>): Inbox {
   const lists = followLists(account);
   raiseInboxNotices(account, chat.notices, lists);
   const counter = (set: 'queue' | 'mineUnread') => (): Promise<number> =>
