@@ -1,14 +1,12 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { TeamChat } from '@schemas/team-chat';
-import { firstUnread, unreadIn } from '@/services/chat/read-markers';
+import { unreadIn } from '@/services/chat/read-markers';
 import { openTeamChat } from '@/services/chat/team-chats';
 import { reportTyping } from '@/services/chat/typing';
 import { useEmployeeName } from './use-employee-name';
 import { useLiveList } from './use-live-list';
-import type { WindowView } from './use-message-window';
-import { useOnScreen } from './use-on-screen';
 import { useWorkspace } from './use-services';
 
 /** One chat, live. `lost` says that the user is no longer in it. */
@@ -52,31 +50,4 @@ export function useTeamBadge(): number {
   return useStore(chat.chats.store, ({ items }) =>
     items.reduce((total, item) => total + unreadIn(item, account.userId, seen), 0),
   );
-}
-
-/** Marks what is on screen as read. Returns the message that was the first unread on arrival. */
-export function useReading(chat: TeamChat | undefined, window: WindowView): string | null {
-  const { account, chat: service } = useWorkspace();
-  const { userId } = account;
-  const { markers } = service;
-  const { items, source, hasNewer } = window;
-
-  const seenHere = useStore(markers.seen, (seen) => seen[chat?.id ?? ''] ?? 0);
-  const marker = Math.max(chat?.readUpTo[userId] ?? 0, seenHere);
-  const [since, setSince] = useState<number>();
-  if (chat && since === undefined) setSince(marker);
-  // What arrives while the user is watching is not unread.
-  const [until, setUntil] = useState(Infinity);
-  if (source === 'server' && until === Infinity) setUntil(items[0]?.sentAt ?? 0);
-
-  const latestIncoming = items.find(({ authorId }) => authorId !== userId)?.sentAt ?? 0;
-  // The count may rest on a message that has been erased since.
-  const counted = source === 'server' && chat?.unread[userId] ? chat.lastMessageAt : 0;
-  const upTo = Math.max(latestIncoming, counted);
-  const readId = useOnScreen() && !hasNewer && upTo > marker ? chat?.id : undefined;
-  useEffect(() => {
-    if (readId) markers.markRead(readId, upTo);
-  }, [markers, readId, upTo]);
-
-  return since === undefined ? null : firstUnread(window, userId, { since, until });
 }

@@ -59,6 +59,13 @@ export function chatSteps(page: Page, t: Translate = createI18n('en').t as any) 
   };
 }
 
+/** Has the rules refuse a page's lists or its writes, by putting another company in them. */
+export function refuseFirestore(page: Page, stream: 'Listen' | 'Write', companyId: string) {
+  return page.route(new RegExp(`/${stream}/channel`), (route) =>
+    route.continue({ postData: route.request().postData()?.replaceAll(companyId, 'elsewhere') }),
+  );
+}
+
 /** A real video of half a second, recorded by the browser itself. */
 export async function recordVideo(page: Page) {
   const bytes = await page.evaluate(async () => {

@@ -7,7 +7,7 @@ import { urlOf } from '../../dev/stack/addresses';
 import { clientOf } from '../support/client';
 import { testServer } from '../support/company';
 import { testPorts } from '../support/stack';
-import { chatSteps, recordVideo } from './chat-steps';
+import { chatSteps, recordVideo, refuseFirestore } from './chat-steps';
 import { button, expect, openTab, signIn, test } from './fixtures';
 import { LAPTOP, openWorld, press } from './world';
 
@@ -138,6 +138,16 @@ test('acceptance 11: a message sent offline shows as pending, then as sent', asy
     await expect(anna.bubble('Third').locator('img')).toHaveJSProperty('naturalWidth', 800);
   });
 
+  await test.step('after three failures it is not sent, until a tap retries', async () => {
+    await refuseFirestore(page, 'Write', company.id);
+    await anna.send('Refused');
+    await anna.expectState('Refused', 'failed');
+    await page.unrouteAll();
+    await button(page, 'Not sent. Tap to retry').click();
+    await anna.expectState('Refused', 'sent');
+    expect((await textsIn(chatId)).slice(3)).toEqual(['Third', 'Refused']);
+  });
+
   await test.step('a stuck upload holds back no text and can be cancelled', async () => {
     await page.route(`${urlOf(testPorts().media)}/**`, () => {});
     await anna.attach('file', photo);
@@ -256,7 +266,7 @@ test('a notification opens its chat in a killed app, and a video gives way to a 
   await expect(app.locator('video')).toHaveJSProperty('paused', true);
 });
 
-test('search and replies jump to messages beyond the loaded page, and scrolling loads them too', async ({
+test('the unread marker, search and replies lead beyond the latest page, and so does scrolling', async ({
   company,
   openPhone,
 }) => {
@@ -267,16 +277,22 @@ test('search and replies jump to messages beyond the loaded page, and scrolling 
     'Второй СЧЕТ тоже',
   ];
   const lines = [
+    { from: me, text: 'Back on Monday' },
     ...texts.map((text) => ({ from: boris, text })),
-    { from: me, text: 'Which one?', answers: 'Update 2.' },
+    { from: boris, text: 'Which one?', answers: 'Update 2.' },
   ];
-  await playChat(testServer(), { members: [me, boris], lines });
+  const chatId = await playChat(testServer(), { members: [me, boris], lines, behind: [me] });
   const anna = chatSteps(await openPhone(me));
   const { page } = anna;
   const oldest = anna.bubble('для Ёлкина');
   await anna.open('Boris Lebedev');
+  await expect(page.getByText('Unread messages')).toBeInViewport();
+  await expect(oldest).toBeInViewport();
+  await button(page, 'Go to the latest message').click();
   await expect(anna.bubble('Which one?')).toBeInViewport();
   await expect(oldest).toBeHidden();
+  const chat = testServer().db.doc(`teamChats/${chatId}`);
+  await expect.poll(async () => (await chat.get()).get('unread')[me.id]).toBe(0);
 
   await button(page, 'Search this chat').click();
   await page.getByRole('textbox', { name: 'Search this chat' }).fill('счет');

@@ -43,7 +43,8 @@ function LastLine({ chat, unread }: { chat: TeamChat; unread: number }): ReactEl
 
   function parts(): [lead: string, tone: Tone, text?: string] {
     if (typing) return [typing, 'primary'];
-    if (unsent) return [t('list.you'), 'text', describePreview(previewOf(unsent), language)];
+    if (unsent && unread === 0)
+      return [t('list.you'), 'text', describePreview(previewOf(unsent), language)];
     if (hasContent(draft) && unread === 0) {
       return [t('list.draft'), 'danger', describePreview(previewOf(draft), language)];
     }

@@ -17,8 +17,9 @@ import { SearchBox } from '@/components/ui/search-box';
 import { useEmployeeName } from '@/hooks/use-employee-name';
 import { useMessageWindow } from '@/hooks/use-message-window';
 import { usePlaceCall } from '@/hooks/use-place-call';
+import { useReading } from '@/hooks/use-reading';
 import { useDirectory } from '@/hooks/use-services';
-import { useReading, useTeamChat } from '@/hooks/use-team-chat';
+import { useTeamChat } from '@/hooks/use-team-chat';
 import type { ScreenProps } from '@/navigation/routes';
 import { Screen } from '@/navigation/screen';
 

@@ -23,6 +23,8 @@ export interface WindowControls {
   loadNewer: () => void;
   /** Shows a message however old it is, without reading what lies between. */
   jumpTo: (place: MessagePlace) => void;
+  /** Opens the stretch of history in which a time falls. */
+  showAfter: (at: number) => void;
   showLatest: () => void;
   retry: () => void;
 }
@@ -104,6 +106,8 @@ export function createMessageWindow(
       if (!items.some((message) => message.id === id)) openAround(sentAt + 1);
       else if (moving) openAround(anchor);
     },
+    showAfter: (at) => openAround(at + 1),
+
     showLatest() {
       store.setState({ focus: null });
       if (halves.length > 1) openAround(null);

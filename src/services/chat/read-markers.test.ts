@@ -1,6 +1,6 @@
 import { expect, it, vi } from 'vitest';
 import { chatAccount } from '../../../test/support/chat-account';
-import { firstUnread, startReadMarkers, unreadIn } from './read-markers';
+import { firstUnread, startReadMarkers, unreadIn, unreadStartsEarlier } from './read-markers';
 
 it('clears a count offline at once, and tells the server after a restart', async () => {
   const chat: any = { id: 'chat', lastMessageAt: 50, unread: { anna: 3 } };
@@ -33,4 +33,14 @@ it('puts the unread marker on the oldest unread message of others, once that is 
     null,
     'm10',
   ]);
+});
+
+it('looks further back for the first unread message, but not into the time before joining', () => {
+  const items: any = [30, 20, 10].map((sentAt) => ({ sentAt, authorId: 'boris' }));
+  const earlier = (since, count, hasMore = true) =>
+    unreadStartsEarlier({ items, hasMore }, 'anna', { since, count });
+  expect([earlier(5, 3), earlier(0, 80)]).toEqual([true, true]);
+  expect([earlier(10, 3), earlier(0, 2), earlier(0, 3, false)]).toEqual([false, false, false]);
+  for (const own of items.slice(1)) own.authorId = 'anna';
+  expect(earlier(5, 1)).toBe(false);
 });

@@ -23,14 +23,31 @@ export function unreadIn(chat: TeamChat, userId: string, seen: Seen): number {
   return (seen[chat.id] ?? 0) >= chat.lastMessageAt ? 0 : (chat.unread[userId] ?? 0);
 }
 
+type Loaded = Pick<ListState<Message>, 'items' | 'hasMore'>;
+
+function reachesBackTo({ items, hasMore }: Loaded, at: number): boolean {
+  return !hasMore || (items.at(-1)?.sentAt ?? 0) <= at;
+}
+
+/** It goes by the count too, since the history before a member joined is not unread. */
+export function unreadStartsEarlier(
+  latest: Loaded,
+  userId: string,
+  { since, count }: { since: number; count: number },
+): boolean {
+  // The marker needs a loaded message before it.
+  const incoming = latest.items.slice(0, -1).filter(({ authorId }) => authorId !== userId);
+  return !reachesBackTo(latest, since) && count > incoming.length;
+}
+
 /** The oldest message of others in a span of time, if the loaded ones reach back to its start. */
 export function firstUnread(
-  { items, hasMore }: Pick<ListState<Message>, 'items' | 'hasMore'>,
+  loaded: Loaded,
   userId: string,
   { since, until }: { since: number; until: number },
 ): string | null {
-  if (hasMore && (items.at(-1)?.sentAt ?? 0) > since) return null;
-  const unread = items.filter(
+  if (!reachesBackTo(loaded, since)) return null;
+  const unread = loaded.items.filter(
     ({ authorId, sentAt }) => authorId !== userId && sentAt > since && sentAt <= until,
   );
   return unread.at(-1)?.id ?? null;
