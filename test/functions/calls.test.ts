@@ -92,6 +92,18 @@ test('a reported call gets one record, linked to a customer of the same company 
   expect(await listed(true)).not.toContain('stranger');
 });
 
+test('a call with a colleague is never linked to a card that holds their extension', async () => {
+  const { egor } = company.employees;
+  const customerId = await addCustomerWithPhone(company.id, 'Front desk', egor.extension);
+  const from = { remoteNumber: egor.extension };
+  await report([seen('internal', from)]);
+
+  await testServer().db.doc(`users/${egor.id}`).update({ extension: '204' });
+  await report([seen('internal', from), seen('afterwards', from)]);
+  expect(await rowsOf(anna, 'internal')).toMatchObject([{ numberKey: null, customerId: null }]);
+  expect(await rowsOf(anna, 'afterwards')).toMatchObject([{ customerId }]);
+});
+
 test('a report cannot carry a name or speak for a colleague', async () => {
   for (const extra of [{ remoteName: 'Mum' }, { userId: boris.id }]) {
     await expect(report([seen('extra', extra)])).rejects.toMatchObject({ reason: 'invalid' });

@@ -1,7 +1,7 @@
 import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import type { LoggedCall } from '@schemas/call-record';
 import { FORMAT_VERSION } from '@schemas/document';
-import { matchKey } from '@schemas/phone-number';
+import { digitsOf, matchKey } from '@schemas/phone-number';
 import { all, collection, collectionOf, one, type Collection } from '../core/documents';
 import { sha256 } from '../core/secrets';
 import { NO_LEG_FACTS, NO_SHARED_FACTS, type LegFacts, type SharedFacts } from './facts';
@@ -27,6 +27,20 @@ const keyOf = ({ companyId, callId }: CallName): string => sha256(`${companyId}/
 const expiry = (): Timestamp => Timestamp.fromMillis(Date.now() + FACTS_KEPT_MS);
 const toStamp = (at: number | null): Timestamp | null =>
   at === null ? null : Timestamp.fromMillis(at);
+
+/** A linked call is readable by the whole company, so one with a colleague gets no key to link by. */
+async function findNumberKey(
+  db: Firestore,
+  companyId: string,
+  number: string,
+): Promise<string | null> {
+  const key = matchKey(number);
+  if (!key) return null;
+  const colleagues = collection(db, 'users')
+    .where('companyId', '==', companyId)
+    .where('extension', '==', digitsOf(number));
+  return (await colleagues.limit(1).get()).empty ? key : null;
+}
 
 async function findCustomerId(
   db: Firestore,
@@ -66,7 +80,11 @@ export function settleLeg(
     const { reports, pbx } = add(leg ?? NO_LEG_FACTS);
     const row = mergeCall(callId, { reports, pbx }, shared);
     if (row) {
-      const numberKey = matchKey(row.remoteNumber);
+      // Decided once: the extension may have changed hands by the time of a late report.
+      const numberKey =
+        record?.remoteNumber === row.remoteNumber
+          ? record.numberKey
+          : await findNumberKey(db, companyId, row.remoteNumber);
       const customerId = await findCustomerId(db, tx, companyId, numberKey);
       const startedAt = Timestamp.fromMillis(row.startedAt);
       tx.set(recordRef, { ...owner, ...row, startedAt, numberKey, customerId });
