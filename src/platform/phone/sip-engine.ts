@@ -26,9 +26,18 @@ export const phoneSipEngine: SipEngine = {
   async pauseUntil(time) {
     await Promise.all([telephony.rememberPause(time), command('pauseUntil')(time)]);
   },
+  /**
+   * The module reports each change itself, since JavaScript may be asleep. A second report would
+   * drop the new connection, so this renews the registration unless the module missed the change.
+   */
+  async networkChanged(online) {
+    if (!online) return;
+    const { line } = await command('snapshot')();
+    const missed = line.registrationState === 'failed' && line.lastError === 'no-network';
+    await (missed ? command('networkChanged')(true) : command('probe')());
+  },
   retry: command('retry'),
   probe: command('probe'),
-  networkChanged: command('networkChanged'),
   expectCall: command('expectCall'),
   withdrawCall: command('withdrawCall'),
   dial: command('dial'),
