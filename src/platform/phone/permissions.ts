@@ -1,4 +1,5 @@
 import * as Contacts from 'expo-contacts';
+import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { telephony } from '../../../modules/telephony';
 import type { PermissionAnswer } from '../../../modules/telephony/types';
@@ -8,6 +9,9 @@ interface Question {
   getPermissionsAsync(): Promise<PermissionAnswer>;
   requestPermissionsAsync(): Promise<unknown>;
 }
+
+/** These have a page of their own in Settings. The rest are on the app's page. */
+const OWN_PAGE: PermissionName[] = ['notifications', 'background', 'fullScreen'];
 
 function questionFor(name: PermissionName): Question {
   if (name === 'contacts') return Contacts;
@@ -27,7 +31,8 @@ export const phonePermissions: Permissions = {
   async request(name) {
     await questionFor(name).requestPermissionsAsync();
   },
-  openSettings: (name) => telephony.openSettings(name),
+  openSettings: (name) =>
+    OWN_PAGE.includes(name) ? telephony.openSettings(name) : Linking.openSettings(),
   hasAutostartPage: () => telephony.hasAutostartPage(),
   openAutostartPage: () => telephony.openAutostartPage(),
 };
