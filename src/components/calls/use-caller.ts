@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { digitsOf } from '@schemas/phone-number';
 import { useCustomerByNumber } from '@/hooks/use-customer-by-number';
 import { useWorkspace } from '@/hooks/use-services';
-import { isColleague, nameOf } from '@/services/contacts/contacts';
+import { isColleague, isOutsider, nameOf } from '@/services/contacts/contacts';
 
-/** Anything shorter is an extension or a service code. */
-const OUTSIDE_DIGITS = 6;
 /** What a PBX puts in place of a number that it was not given. */
 const WITHHELD = /^(anonymous|unknown|restricted|unavailable|private|)$/i;
 
@@ -25,7 +22,7 @@ export function useCaller(number: string, mayBeCustomer = true): Caller {
   const { t } = useTranslation(['calls', 'common']);
   const contacts = useStore(useWorkspace().calling.contacts.store);
   const colleague = isColleague(contacts, number);
-  const outside = !colleague && !/[*#]/.test(number) && digitsOf(number).length >= OUTSIDE_DIGITS;
+  const outside = isOutsider(contacts, number);
   const customer = useCustomerByNumber(outside && mayBeCustomer ? number : '');
   const name = nameOf(contacts, number) ?? (customer?.name || null);
   return {

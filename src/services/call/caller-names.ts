@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Unsubscribe } from '@/platform/subscription';
 import type { SystemCalls } from '@/platform/system-calls';
-import { isColleague, nameOf, type Contacts } from '../contacts/contacts';
+import { isOutsider, nameOf, type Contacts } from '../contacts/contacts';
 import type { DiagnosticLog } from '../diagnostics/diagnostic-log';
 import { liveCalls, type Call, type CallState } from './state';
 
@@ -21,7 +21,7 @@ export function showCallerNames(parts: NamingParts): Unsubscribe {
 
   async function lookUp({ id, remoteNumber }: Call): Promise<void> {
     await contacts.load();
-    if (isColleague(contacts.store.getState(), remoteNumber) || named.get(id)?.shown) return;
+    if (!isOutsider(contacts.store.getState(), remoteNumber) || named.get(id)?.shown) return;
     const customer = await parts.fetchCustomerName(remoteNumber);
     named.set(id, { ...named.get(id), customer });
     update();

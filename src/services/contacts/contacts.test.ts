@@ -72,7 +72,7 @@ test('the shade gets each name once, and the server is asked only about stranger
   const fetchCustomerName = vi.fn(async () => 'Maria Ivanova');
   showCallerNames({ calls, contacts, log, systemCalls: { setCallerName }, fetchCustomerName });
 
-  for (const remoteNumber of ['103', '+74955550117', '+79035550199', '+79035550199']) {
+  for (const remoteNumber of ['103', '900', '+74955550117', '+79035550199', '+79035550199']) {
     calls.setState({ ringing: [{ id: remoteNumber, remoteNumber }] });
     await settle();
   }

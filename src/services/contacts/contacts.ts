@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { matchKey } from '@schemas/phone-number';
+import { digitsOf, matchKey } from '@schemas/phone-number';
 import type { Platform } from '@/platform';
 import { createSerial } from '@/utils/serial';
 import type { Directory, DirectoryState } from '../directory/directory';
@@ -8,6 +8,8 @@ import { addPerson, emptyPhoneBook, type PhoneBook } from './phone-book';
 
 /** So many contacts are indexed between two frames. */
 const BATCH = 250;
+/** Anything shorter is an extension or a service code. */
+const OUTSIDE_DIGITS = 6;
 
 /** Held in memory only: no name from the address book is stored or sent anywhere. */
 interface ContactsState {
@@ -29,6 +31,12 @@ export function nameOf({ addressBook, colleagues }: ContactsState, number: strin
 
 export function isColleague({ colleagues }: ContactsState, number: string): boolean {
   return colleagues.names.has(matchKey(number) ?? '');
+}
+
+/** Whether a number could be a customer's. */
+export function isOutsider(contacts: ContactsState, number: string): boolean {
+  if (isColleague(contacts, number) || /[*#]/.test(number)) return false;
+  return digitsOf(number).length >= OUTSIDE_DIGITS;
 }
 
 function indexColleagues({ colleagues }: DirectoryState): PhoneBook {
