@@ -4,6 +4,7 @@ import { fetchCustomerByPhoneKey } from '@/api-client/customers';
 import { newId } from '@/api-client/documents';
 import { showCallerNames } from './call/caller-names';
 import { startCalls, type Calls } from './call/calls';
+import { endAllCalls } from './call/end-all-calls';
 import { followSystemRequests, type SystemRequests } from './call/system-requests';
 import { startCallLog, type CallLog } from './call-log/call-log';
 import { startContacts, type Contacts } from './contacts/contacts';
@@ -86,6 +87,7 @@ export function startCalling(account: Account, directory: Directory): Calling {
 
   setUpSystem(account);
   [line.close, calls.close, requests.close, stopNaming].forEach(onClose);
+  onClose(() => endAllCalls(engine).then(callLog.reportLast));
   onClose(
     foreground.subscribe((active) => {
       if (active) void syncCalls();

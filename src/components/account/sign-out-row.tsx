@@ -2,6 +2,7 @@ import IconLogout from '@tabler/icons-react-native/IconLogout';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { Banner } from '@/components/ui/banner';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Icon } from '@/components/ui/icon';
@@ -14,6 +15,7 @@ export function SignOutRow(): ReactElement {
   const workspace = useWorkspace();
   const [asking, setAsking] = useState(false);
   const signOut = useMutation({ mutationFn: () => session.signOut() });
+  const onCall = useStore(workspace.calling.calls.store, ({ active }) => active !== null);
   const count = asking ? workspace.unsentCount() : 0;
   return (
     <>
@@ -32,6 +34,7 @@ export function SignOutRow(): ReactElement {
         busy={signOut.isPending}
         onConfirm={() => signOut.mutate()}
       >
+        {onCall && <Banner inset text={t('signOut.endsCall')} />}
         {count > 0 && <Banner inset text={t('signOut.unsent', { count })} />}
       </ConfirmSheet>
     </>

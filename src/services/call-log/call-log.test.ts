@@ -95,6 +95,21 @@ test('calls made offline survive a restart, and are all reported when the networ
   expect(await log.saved.kept.names('')).toEqual([]);
 });
 
+test('a session that ends sends what waits in one last request, and keeps it if that fails', async () => {
+  const server = fakeServer();
+  server.report.mockRejectedValue(new Error('refused'));
+  const log = await open(server);
+  await log.record([ended(1)]);
+  await pass(5);
+  await log.close();
+  server.report.mockClear();
+
+  await expect(log.reportLast([ended(2)])).rejects.toThrow('refused');
+  await pass(600_000);
+  expect(server.report.mock.calls).toEqual([[[ended(2), ended(1)].map(toReport)]]);
+  expect(await log.saved.kept.names('')).toHaveLength(1);
+});
+
 test('the server’s word replaces the phone’s: it adds, corrects and removes rows', async () => {
   const server = fakeServer([ended(1), ended(2, { connectedAt: 121_000 })]);
   const log = await open(server);

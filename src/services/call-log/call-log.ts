@@ -24,6 +24,8 @@ export interface CallLog {
   open(filter: CallFilter): LiveList<LoggedCall>;
   unsentCount(): number;
   flush(): Promise<void>;
+  /** At the end of a session, gives the server these calls and any that wait, before the wipe. */
+  reportLast(calls: EndedCall[]): Promise<void>;
 }
 
 export function startCallLog(
@@ -103,5 +105,6 @@ export function startCallLog(
     record: (calls) => unsent.add(calls.map(toReport)),
     unsentCount: () => unsent.store.getState().calls.filter(leavesRow).length,
     flush: unsent.flush,
+    reportLast: (calls) => unsent.sendLast(calls.map(toReport)),
   };
 }

@@ -18,6 +18,8 @@ interface UnsentCalls {
   add(calls: CallReport[]): Promise<void>;
   /** Sends all that it can. It never rejects, and tries again by itself. */
   flush(): Promise<void>;
+  /** The session is ending: one request for these and the newest that wait, with nothing stored. */
+  sendLast(calls: CallReport[]): Promise<void>;
 }
 
 /** The calls that the server has not heard of. None is dropped, however long that takes. */
@@ -72,6 +74,10 @@ export function openUnsentCalls(
   return {
     store,
     flush,
+    async sendLast(calls) {
+      const batch = mergeRows(store.getState().calls, calls).slice(0, MAX_REPORTED_AT_ONCE);
+      if (batch.length > 0 && network.getState().online) await send(batch);
+    },
     async add(calls) {
       const writes = calls.map((call) => saved.kept.write(nameOf(call), call));
       show(calls);

@@ -5,6 +5,7 @@ import { modelEngine } from '../../../test/support/model-engine';
 import { phoneParts } from '../../../test/support/phone-parts';
 import { startCallLog } from '../call-log/call-log';
 import { startCalls } from './calls';
+import { endAllCalls } from './end-all-calls';
 import { isRinging, liveCalls } from './state';
 import { endingOf, gradeOf, statusOf } from './status';
 
@@ -163,6 +164,19 @@ test('the engine keeps an ended call until the phone has room to store it', asyn
   storage.capacity = Infinity;
   await catchUp();
   expect([model.journal.size, storage.data.size]).toEqual([0, 1]);
+});
+
+test('a call cut short by a password reset is logged after the next sign-in', async () => {
+  const { model, storage, place, close } = startApp();
+  place('102');
+  model.connect();
+  close();
+  expect(await endAllCalls(model.engine)).toMatchObject([{ id: 'out0', reason: 'hung-up' }]);
+
+  startApp(model, { storage });
+  await settle();
+  const stored = [...storage.data.values()].map((text) => JSON.parse(text).data);
+  expect(stored).toMatchObject([{ callId: 'out0', result: 'answered' }]);
 });
 
 test.each([
