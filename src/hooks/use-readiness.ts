@@ -3,6 +3,7 @@ import IconPlugConnected from '@tabler/icons-react-native/IconPlugConnected';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { PERMISSION_ICONS } from '@/components/account/permission-icons';
+import { usePause } from '@/components/calls/use-pause';
 import type { Glyph } from '@/components/ui/icon';
 import type { PermissionName } from '@/platform/permissions';
 import { useWorkspace } from './use-services';
@@ -16,13 +17,21 @@ export interface ReadinessCheck {
   fix: (() => void) | null;
 }
 
-/** What a call needs in order to ring and be answered, and what only makes calls better. */
-export function useReadiness(): Record<'ringing' | 'extras', ReadinessCheck[]> {
+interface Readiness {
+  verdict: 'ready' | 'atRisk' | 'paused';
+  /** What a call needs in order to ring and be answered. */
+  ringing: ReadinessCheck[];
+  /** What only makes calls better. */
+  extras: ReadinessCheck[];
+}
+
+export function useReadiness(): Readiness {
   const { t } = useTranslation(['account', 'common']);
   const { account, calling, device } = useWorkspace();
   const statuses = useStore(account.permissions.store);
   const { registrationState, lastError } = useStore(calling.line.store);
   const { pushToken } = useStore(device.store);
+  const pause = usePause();
   const hasGateway = account.platform.push !== null;
 
   function permission(name: PermissionName): ReadinessCheck {
@@ -45,6 +54,9 @@ export function useReadiness(): Record<'ringing' | 'extras', ReadinessCheck[]> {
       : t(`common:lineStates.${registrationState}`),
     fix: () => void calling.line.retry(),
   };
+  // A line that is down says so first: resuming it would not make it ring.
+  const paused = line.passed &&
+    pause.notice !== null && { passed: false, detail: pause.notice, fix: () => pause.set(null) };
   const pushFault = hasGateway ? 'readiness.pushFailed' : 'readiness.pushAbsent';
   const push: ReadinessCheck = {
     name: t('readiness.push'),
@@ -55,8 +67,11 @@ export function useReadiness(): Record<'ringing' | 'extras', ReadinessCheck[]> {
   };
 
   const needed = ['microphone', 'notifications', 'fullScreen', 'background'] as const;
+  const ringing = [{ ...line, ...paused }, ...needed.map(permission), push];
+  const outlook = ringing.every((check) => check.passed) ? 'ready' : 'atRisk';
   return {
-    ringing: [line, ...needed.map(permission), push],
+    verdict: pause.notice ? 'paused' : outlook,
+    ringing,
     extras: [permission('contacts'), permission('bluetooth')],
   };
 }

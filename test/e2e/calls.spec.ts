@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { addCustomerWithPhone, recordsOf } from '../support/calls';
-import { testPorts } from '../support/stack';
-import { button, expect, signIn, test } from './fixtures';
+import { button, cutOffServer, expect, signIn, test } from './fixtures';
 import { expectTone, giveTone, OUTSIDE_TONE, pbxOf } from './phone-lab';
 
 const [ANNA_TONE, BORIS_TONE] = [300, 900];
@@ -214,6 +213,11 @@ test('acceptance 6: without the contacts permission the log shows the raw number
     await see(anna, 'Calls need the microphone');
     await outside.call('101', OLEG_CALLS_FROM);
     await expect(button(anna, 'Answer')).toBeDisabled();
+    const second = await openOutside();
+    await second.call('101', STRANGER);
+    await expect(anna.getByRole('button', { name: 'Answer', disabled: true })).toHaveCount(2);
+    await second.hangUp();
+    await expect(button(anna, 'Answer')).toHaveCount(1);
     await press(anna, 'Open Settings');
     await press(anna, 'Answer');
     await isTalking(anna);
@@ -221,7 +225,7 @@ test('acceptance 6: without the contacts permission the log shows the raw number
     await expect(anna.getByRole('textbox', { name: 'Number' })).toHaveValue(STRANGER);
     await press(anna, 'Back');
   });
-  await expectLog(anna, `${OLEG_CALLS_FROM}, Incoming`);
+  await expectLog(anna, `${STRANGER}, Missed`, `${OLEG_CALLS_FROM}, Incoming`);
 });
 
 test('a call is logged with the server out of reach, and reported after a restart', async ({
@@ -232,9 +236,7 @@ test('a call is logged with the server out of reach, and reported after a restar
   await pbxOf(company, { webhook: false });
   const [anna, outside] = await Promise.all([openPhone(company.employees.anna), openOutside()]);
   await lineIsUp(anna);
-  const { functions, firestore, auth } = testPorts();
-  const toServer = (url: URL) => [functions, firestore, auth].includes(Number(url.port));
-  await anna.route(toServer, (route) => route.abort());
+  await cutOffServer(anna);
 
   await outside.call('101', STRANGER);
   await press(anna, 'Decline');
@@ -255,10 +257,29 @@ test('a call is logged with the server out of reach, and reported after a restar
   await see(anna, 'Line not registered – retrying');
   await expect(button(anna, 'Call')).toBeDisabled();
 
-  await anna.unroute(toServer);
+  await anna.unrouteAll();
   await anna.context().setOffline(false);
   await expect(button(anna, 'Call')).toBeEnabled();
   await expectRecords(company.employees.anna, 'in declined');
+});
+
+test('a call that signing out cuts short still reaches the company’s records', async ({
+  company,
+  openPhone,
+  openOutside,
+}) => {
+  await pbxOf(company, { webhook: false });
+  const [anna, outside] = await Promise.all([openPhone(company.employees.anna), openOutside()]);
+  await lineIsUp(anna);
+  await outside.call('101', STRANGER);
+  await press(anna, 'Answer');
+  await isTalking(anna);
+
+  for (const name of ['Minimise the call', 'Profile', 'Sign out']) await press(anna, name);
+  await see(anna, 'Your current call will end.');
+  await anna.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await Promise.all([outside.reaches({ state: 'idle' }), see(anna, 'Ask your administrator')]);
+  await expectRecords(company.employees.anna, 'in answered');
 });
 
 test('a paused line turns callers away as missed, also after a restart', async ({
@@ -274,8 +295,10 @@ test('a paused line turns callers away as missed, also after a restart', async (
 
   await outside.call('101', STRANGER);
   await expectLog(anna, `${STRANGER}, Missed`);
-  await press(anna, 'Resume');
-  await lineIsUp(anna);
+  for (const name of ['Profile', 'Will my phone ring?']) await press(anna, name);
+  await see(anna, 'No, your line is paused');
+  await press(anna, 'Fix: Work line');
+  await see(anna, 'Yes, it will ring');
   await outside.call('101', STRANGER);
   await press(anna, 'Decline');
   await expectRecords(company.employees.anna, 'in declined', 'in missed');

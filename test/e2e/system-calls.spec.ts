@@ -207,10 +207,10 @@ test('airplane mode cuts everything off, and a push waits until it ends', async 
       return tries.filter(({ status }) => status === 'fulfilled').length;
     }, servers);
   const { anna, boris } = company.employees;
-  const ring = (token, { id: userId }, remoteNumber) =>
+  const ring = (token, { id: userId }, remoteNumber, event: 'incoming' | 'ended' = 'incoming') =>
     localPushSender(testPorts()).send(token, {
       type: 'call',
-      event: 'incoming',
+      event,
       userId,
       callId: remoteNumber,
       remoteNumber,
@@ -227,6 +227,14 @@ test('airplane mode cuts everything off, and a push waits until it ends', async 
   await press(app, 'Decline');
   await expectRegistered(company, '101');
   expect(await reachable()).toBe(2);
+
+  await test.step('a withheld caller who gave up cannot be called again', async () => {
+    await ring(annasToken, anna, 'anonymous');
+    await press(app, 'Answer');
+    await expect(app.getByRole('status')).toHaveText('Connecting…');
+    await ring(annasToken, anna, 'anonymous', 'ended');
+    await expect(app.getByRole('button', { name: /^(Close|Call again)$/ })).toHaveText(['Close']);
+  });
 
   await test.step('a call falls silent with no network, and comes back with it', async () => {
     await world.takeCall();

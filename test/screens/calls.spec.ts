@@ -1,5 +1,7 @@
 import { seedCalls } from '../../dev/seed/calls';
+import type { SeededCompany } from '../../dev/seed/company';
 import { urlOf } from '../../dev/stack/addresses';
+import { cutOffServer } from '../e2e/fixtures';
 import { expectRegistered, pbxOf, plainPhone } from '../e2e/phone-lab';
 import { addCustomerWithPhone } from '../support/calls';
 import { testServer } from '../support/company';
@@ -18,6 +20,12 @@ function actionsOn(page, t) {
   };
 }
 
+/** Boris's desk phone, as a second caller. */
+function openDesk(outside, { domain, employees: { boris } }: SeededCompany) {
+  const line = { domain, username: boris.extension, password: boris.sipPassword };
+  return plainPhone(outside.page, { ...line, wsUrl: urlOf(testPorts().pbx, 'ws') });
+}
+
 test('the log, the dialer and a call from ring to end', async ({
   company,
   openPhone,
@@ -29,14 +37,9 @@ test('the log, the dialer and a call from ring to end', async ({
   await addCustomerWithPhone(company.id, 'Olga Petrova', '+74955550188');
   await addCustomerWithPhone(company.id, 'Sergey Morozov', '+79265550129');
   await seedCalls(testPorts(), company);
-  const { anna, boris } = company.employees;
+  const { anna } = company.employees;
   const [page, outside] = await Promise.all([openPhone(anna, { contacts }), openOutside()]);
-  const desk = await plainPhone(outside.page, {
-    wsUrl: urlOf(testPorts().pbx, 'ws'),
-    domain: company.domain,
-    username: boris.extension,
-    password: boris.sipPassword,
-  });
+  const desk = await openDesk(outside, company);
   const { press, see } = actionsOn(page, t);
   await expectRegistered(company, '101', '102');
 
@@ -107,6 +110,10 @@ test('an empty log, a paused line, a line that is down and no microphone', async
   await page.getByRole('button', { name: t('calls:pause.title') }).click();
   await capture(page, 'calls-pause');
   await page.getByRole('button', { name: t('calls:pause.choices.hour') }).click();
+  await press('account:readiness.title');
+  await see('account:readiness.paused');
+  await capture(page, 'readiness-paused');
+  await press('common:back');
   await press('common:back');
   await see('calls:log.empty.all');
   await capture(page, 'calls-paused');
@@ -127,4 +134,75 @@ test('an empty log, a paused line, a line that is down and no microphone', async
   await testServer().db.doc(`users/${egor.id}`).update({ lineRevision: 2 });
   await see('common:lineErrors.not-configured');
   await capture(page, 'calls-line-fault');
+});
+
+test('two calls at once, a poor connection and a lost one', async ({
+  company,
+  openPhone,
+  openOutside,
+  t,
+}) => {
+  await addCustomerWithPhone(company.id, LONG_NAME, ANASTASIA);
+  const [page, outside] = await Promise.all([openPhone(company.employees.anna), openOutside()]);
+  const desk = await openDesk(outside, company);
+  const { press, see } = actionsOn(page, t);
+  await expectRegistered(company, '101', '102');
+
+  await outside.call('101', ANASTASIA);
+  await expect(page.getByRole('heading', { name: LONG_NAME })).toBeVisible();
+  await desk.call('101');
+  await see('calls:incoming.second');
+  await capture(page, 'calls-two-ringing');
+  await button(page, t('calls:incoming.answer')).last().click();
+  await see('calls:incoming.endAndAnswer');
+  await press('calls:incoming.decline');
+
+  // A click fails on a button that a sheet covers.
+  for (const sheet of ['calls:call.keypad', 'audio:title', 'calls:call.transfer']) {
+    await press(sheet);
+    await desk.call('101');
+    await press('calls:incoming.decline');
+    await press('common:dismiss');
+  }
+
+  await page.evaluate(() => {
+    RTCPeerConnection.prototype.getStats = async () =>
+      new Map([['audio', { type: 'inbound-rtp', packetsReceived: Date.now(), jitter: 0.2 }]]);
+  });
+  await see('calls:quality.poor');
+  await capture(page, 'calls-poor');
+  await page.context().setOffline(true);
+  await see('calls:status.reconnecting');
+  await capture(page, 'calls-reconnecting');
+});
+
+test('the log when its listener fails, while it loads, and offline', async ({
+  company,
+  openPhone,
+  t,
+}) => {
+  await seedCalls(testPorts(), company);
+  const { anna, boris } = company.employees;
+  const page = await openPhone(anna);
+  const { see } = actionsOn(page, t);
+  await expect(page.getByText(MARIA).first()).toBeAttached();
+
+  // The rules refuse a listener on a colleague's calls.
+  await page.route(/Firestore\/Listen/, (route) => {
+    const sent = route.request().postData();
+    const postData = sent?.includes('callRecords') ? sent.replaceAll(anna.id, boris.id) : undefined;
+    return route.continue({ postData });
+  });
+  await page.getByRole('radio', { name: t('calls:log.missed') }).click();
+  await see('common:stale');
+  await capture(page, 'calls-log-stale');
+
+  await cutOffServer(page);
+  await page.evaluate(() => localStorage.removeItem('storage:main:offhook/cache/calls'));
+  await page.reload();
+  await expect(page.getByRole('progressbar', { name: t('common:loading') })).toBeVisible();
+  await capture(page, 'calls-log-loading');
+  await page.context().setOffline(true);
+  await see('common:notSaved');
+  await capture(page, 'calls-log-offline');
 });

@@ -19,7 +19,7 @@ import { shareDiagnostics } from '@/services/diagnostics/share-diagnostics';
 export function ReadinessScreen(): ReactElement {
   const { t } = useTranslation('account');
   const workspace = useWorkspace();
-  const { ringing, extras } = useReadiness();
+  const { verdict, ringing, extras } = useReadiness();
   const count = ringing.filter((check) => !check.passed).length;
 
   return (
@@ -27,7 +27,7 @@ export function ReadinessScreen(): ReactElement {
       <Card flush>
         <Row
           wrap
-          title={t(count ? 'readiness.atRisk' : 'readiness.ready')}
+          title={t(`readiness.${verdict}`)}
           detail={count ? t('readiness.faults', { count }) : t('readiness.readyHint')}
           leading={
             <IconDisc

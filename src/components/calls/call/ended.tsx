@@ -2,6 +2,7 @@ import IconPhone from '@tabler/icons-react-native/IconPhone';
 import IconX from '@tabler/icons-react-native/IconX';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { parseNumber } from '@schemas/phone-number';
 import { Text } from '@/components/ui/text';
 import { usePlaceCall } from '@/hooks/use-place-call';
 import { useWorkspace } from '@/hooks/use-services';
@@ -19,12 +20,13 @@ export function Ended({ call }: { call: EndedCall }): ReactElement {
   const placeCall = usePlaceCall();
   const short = useShortScreen();
   const wentWrong = !endedAsMeant(call);
+  const withheld = 'problem' in parseNumber(call.remoteNumber);
 
   // Neither layout puts "Call again" where "Hang up" was a moment ago.
   const controls = (
     <ButtonRow>
       <RoundButton icon={IconX} label={t('call.close')} onPress={calls.dismiss} fill="neutral" />
-      {wentWrong && (
+      {wentWrong && !withheld && (
         <RoundButton
           fill="primary"
           icon={IconPhone}

@@ -9,6 +9,7 @@ import { radius, space } from '@/constants/tokens';
 import { useWorkspace } from '@/hooks/use-services';
 import type { Call } from '@/services/call/state';
 import { useCaller } from '../use-caller';
+import { useMicrophoneFix } from '../use-microphone';
 
 /** A second call that rings while the screen belongs to the first. */
 export function WaitingCall({
@@ -21,6 +22,7 @@ export function WaitingCall({
   const { t } = useTranslation('calls');
   const { calls } = useWorkspace().calling;
   const { name, title } = useCaller(call.remoteNumber);
+  const hasMicrophone = useMicrophoneFix() === null;
   return (
     <Card flush style={styles.card}>
       <View role="alert" aria-live="assertive">
@@ -37,6 +39,7 @@ export function WaitingCall({
         <Button
           compact
           label={answerLabel}
+          disabled={!hasMicrophone}
           onPress={() => calls.answer(call.id)}
           style={styles.choice}
         />
