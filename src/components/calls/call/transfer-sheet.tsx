@@ -6,7 +6,7 @@ import { parseNumber, type NumberProblem } from '@schemas/phone-number';
 import type { User } from '@schemas/user';
 import { Button } from '@/components/ui/button';
 import { ColleaguePicker } from '@/components/ui/colleague-picker';
-import { InputBox } from '@/components/ui/input-box';
+import { InputBox, type InputBoxProps } from '@/components/ui/input-box';
 import { Segments } from '@/components/ui/segments';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
@@ -20,6 +20,22 @@ interface TransferSheetProps {
   onClose: () => void;
   remoteNumber: string;
   onTransfer: (number: string) => void;
+}
+
+/** Holds its own text: a value from outside the sheet comes a render late, which moves the caret. */
+function NumberBox({ defaultValue, onChangeText, ...input }: InputBoxProps): ReactElement {
+  const [text, setText] = useState(defaultValue);
+  return (
+    <InputBox
+      {...input}
+      inputMode="tel"
+      value={text}
+      onChangeText={(typed) => {
+        setText(typed);
+        onChangeText?.(typed);
+      }}
+    />
+  );
 }
 
 export function TransferSheet({
@@ -71,12 +87,11 @@ export function TransferSheet({
         />
       ) : (
         <View style={styles.part}>
-          <InputBox
+          <NumberBox
             autoFocus
             label={t('dialer.placeholder')}
             placeholder={t('dialer.placeholder')}
-            inputMode="tel"
-            value={typed}
+            defaultValue={typed}
             invalid={problem !== null}
             onChangeText={(text) => {
               setTyped(text);
