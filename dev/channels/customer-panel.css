@@ -1,7 +1,7 @@
 .customer-panel {
   display: grid;
   flex: 1;
-  grid-template: auto minmax(26rem, 1fr) / minmax(0, 1fr);
+  grid-template: auto max(26rem, 100dvh - 14rem) / minmax(0, 1fr);
   gap: 12px;
   color: var(--text);
   font-size: 14px;
@@ -77,6 +77,10 @@
     }
     a {
       color: inherit;
+    }
+    strong {
+      color: inherit;
+      font-weight: 600;
     }
     q {
       font-style: italic;

@@ -72,9 +72,11 @@ test('the mail test names a wrong password and a certificate that is trusted onl
   expect(await problemWith({ password: SMTP_PASSWORD })).toBeUndefined();
   await expect(problemWith({ username: 'another' })).rejects.toMatchObject({ field: 'password' });
 
+  expect(await company.post('email', rawMail({}))).toBe(200);
   const secret = await administer('channels.newEmailSecret');
   expect(await company.post('email', rawMail({}))).toBe(401);
   expect(await company.post('email', rawMail({}), { 'X-Offhook-Secret': secret })).toBe(200);
+  expect(await company.messages()).toHaveLength(2);
 });
 
 test("the website test looks for the company's own script in the home page", async () => {
