@@ -38,7 +38,7 @@ export interface CallRecord {
   /** Why an outgoing call was not answered, where `result` alone does not say. */
   detail?: CallReport['detail'];
   remoteNumber: string;
-  /** `matchKey(remoteNumber)`, by which customers are linked. */
+  /** `matchKey(remoteNumber)`, by which customers are linked. Null for a colleague. */
   numberKey: string | null;
   startedAt: number;
   durationSec: number;

@@ -85,6 +85,7 @@ const SERVER_ONLY = [
   'heldValues',
   'loginReservations',
   'messageIndex',
+  'openUploads',
   'pbxCalls',
   'sipAccounts',
 ];
