@@ -26,6 +26,8 @@ export interface TeamChat {
   unread: Record<string, number>;
   /** By member: the `sentAt` up to which they have read. */
   readUpTo: Record<string, number>;
+  /** By added member: the `sentAt` of the last message before they joined. */
+  joinedAfter?: Record<string, number>;
   /** By member: when they last said that they are typing. */
   typing: Record<string, number>;
 }

@@ -17,7 +17,7 @@ export function useReading(chat: TeamChat | undefined, window: WindowView): stri
   const { items, source, loading, hasNewer, showAfter } = window;
 
   const seenHere = useStore(markers.seen, (seen) => seen[chat?.id ?? ''] ?? 0);
-  const marker = Math.max(chat?.readUpTo[userId] ?? 0, seenHere);
+  const marker = Math.max(chat?.readUpTo[userId] ?? 0, chat?.joinedAfter?.[userId] ?? 0, seenHere);
   const count = chat?.unread[userId] ?? 0;
   const [arrival, setArrival] = useState<{ since: number; count: number }>();
   if (chat && !arrival) setArrival({ since: marker, count });

@@ -67,7 +67,10 @@ test('acceptance 8: a transfer brings its note and the full history', async ({
   await button(annas, 'Transfer').click();
   await annas.getByRole('radio', { name: 'Egor Volkov' }).click();
   await annas.getByRole('textbox', { name: 'Note' }).fill('Fifth floor, no lift');
-  await button(annas, 'Transfer').click();
+  // Leaving asks first, and the note is still there afterwards.
+  for (const name of ['Dismiss', 'Back', 'Cancel', 'Conversation menu', 'Transfer', 'Transfer']) {
+    await button(annas, name).click();
+  }
   await expect(shown(annas, 'No client conversations')).toBeVisible();
 
   await conversationRows(egors, 'Private').click();

@@ -68,6 +68,8 @@ describe('membership', () => {
     const remove = (by, { id: userId }) => act(by, 'chat.removeMember', { chatId, userId });
     await act(boris, 'chat.rename', { chatId, name: 'Floor' });
     await act(boris, 'chat.addMembers', { chatId, memberIds: [egor.id, dina.id] });
+    const { joinedAfter, lastMessageAt } = await chatOf(chatId);
+    expect(joinedAfter).toEqual({ [egor.id]: lastMessageAt });
     expect(await refusal(remove(boris, dina))).toBe('forbidden');
     await remove(anna, anna);
     await remove(boris, dina);

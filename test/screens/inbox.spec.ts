@@ -52,7 +52,7 @@ test('the list, a conversation and the customer card', async ({ company, openPho
   await see(t('inbox:form.phones.invalid'));
   await capture(page, 'customer-edit');
   await press('common:back');
-  await press('inbox:form.discard');
+  await press('common:leaving.confirm');
   await page.getByRole('button', { name: t('inbox:merge.action') }).click();
   await search.fill('olga');
   await button(page, /^Olga Petrova/).click();

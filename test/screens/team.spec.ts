@@ -90,7 +90,7 @@ test('the Team tab, a chat with its sheets, and a new group', async ({ openPhone
   await page.getByRole('checkbox', { name: 'Boris' }).click();
   await capture(page, 'team-new-group');
   await press('common:back');
-  await press('chat:group.discarding.confirm');
+  await press('common:leaving.confirm');
   await page.getByRole('textbox', { name: t('chat:list.search'), exact: true }).fill('v');
   await capture(page, 'team-search');
   await press('common:clear');

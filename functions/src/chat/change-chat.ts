@@ -60,6 +60,7 @@ export function withoutMember(chat: TeamChat, userId: string): ChatChange {
     memberIds: chat.memberIds.filter((id) => id !== userId),
     unread: without(chat.unread, userId),
     readUpTo: without(chat.readUpTo, userId),
+    joinedAfter: without(chat.joinedAfter ?? {}, userId),
     typing: without(chat.typing, userId),
   };
 }

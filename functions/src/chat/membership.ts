@@ -91,7 +91,9 @@ export const membershipHandlers: Handlers<MembershipActions, User> = {
     await changeGroup(db, user, chatId, (group) => {
       const memberIds = [...new Set([...group.memberIds, ...added])];
       if (memberIds.length > MAX_GROUP_MEMBERS) throw refuse('group-full');
-      return { memberIds };
+      const newcomers = memberIds.slice(group.memberIds.length);
+      const joined = Object.fromEntries(newcomers.map((id) => [id, group.lastMessageAt]));
+      return { memberIds, joinedAfter: { ...group.joinedAfter, ...joined } };
     });
   },
 

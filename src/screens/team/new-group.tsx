@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import IconUsers from '@tabler/icons-react-native/IconUsers';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -10,7 +9,7 @@ import { newId } from '@/api-client/documents';
 import { GroupNameField, MemberPicker } from '@/components/team/group-fields';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { LeaveGuard } from '@/components/ui/leave-guard';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/hooks/use-action';
 import { useWorkspace } from '@/hooks/use-services';
@@ -29,8 +28,6 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactEl
   const missing = MIN_OTHER_MEMBERS - memberIds.length;
 
   const { mutate, data: created, isPending } = useAction('chat.createGroup');
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  usePreventRemove(formState.isDirty && !created, ({ data }) => setLeaving(data.action));
   useEffect(() => {
     if (created) navigation.replace('TeamChat', created);
   }, [created, navigation]);
@@ -58,15 +55,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactEl
       <Card flush title={t('group.members')} icon={IconUsers}>
         <MemberPicker value={memberIds} onChange={onChange} />
       </Card>
-      <ConfirmSheet
-        danger
-        open={leaving !== null}
-        onClose={() => setLeaving(null)}
-        title={t('group.discarding.question')}
-        text={t('group.discarding.effect')}
-        confirmLabel={t('group.discarding.confirm')}
-        onConfirm={() => leaving && navigation.dispatch(leaving)}
-      />
+      <LeaveGuard unsaved={formState.isDirty && !created} />
     </Screen>
   );
 }

@@ -29,7 +29,7 @@ function reachesBackTo({ items, hasMore }: Loaded, at: number): boolean {
   return !hasMore || (items.at(-1)?.sentAt ?? 0) <= at;
 }
 
-/** It goes by the count too, since the history before a member joined is not unread. */
+/** Whether the first unread message lies before the loaded ones. */
 export function unreadStartsEarlier(
   latest: Loaded,
   userId: string,

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useForm, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +7,7 @@ import { RefusalError } from '@/api-client/refusal-error';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { LeaveGuard } from '@/components/ui/leave-guard';
 import { FormField } from '@/components/ui/form-field';
 import { useRefreshCustomerNumbers } from '@/hooks/use-customer-by-number';
 import { useErrorText } from '@/hooks/use-error-text';
@@ -39,18 +38,15 @@ export function CustomerForm({
   children,
 }: CustomerFormProps): ReactElement {
   const { t } = useTranslation(['inbox', 'common']);
-  const navigation = useNavigation();
   const { account } = useWorkspace();
   const [errorText, refreshNumbers] = [useErrorText(), useRefreshCustomerNumbers()];
   const [opened] = useState(customer);
   const [savedId, setSavedId] = useState<string | null>(null);
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(formSchema(opened)),
     defaultValues: formOf(opened, number),
   });
 
-  usePreventRemove(formState.isDirty && !savedId, ({ data }) => setLeaving(data.action));
   useEffect(() => {
     if (savedId) onSaved(savedId);
   }, [savedId, onSaved]);
@@ -94,15 +90,7 @@ export function CustomerForm({
       </Card>
       <ContactFields control={control} list="phones" />
       <ContactFields control={control} list="emails" />
-      <ConfirmSheet
-        danger
-        open={leaving !== null}
-        onClose={() => setLeaving(null)}
-        title={t('form.discardTitle')}
-        text={t('form.discardText')}
-        confirmLabel={t('form.discard')}
-        onConfirm={() => leaving && navigation.dispatch(leaving)}
-      />
+      <LeaveGuard unsaved={formState.isDirty && !savedId} />
     </Screen>
   );
 }

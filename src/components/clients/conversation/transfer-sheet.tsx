@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import IconUserShare from '@tabler/icons-react-native/IconUserShare';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,6 +10,7 @@ import type { User } from '@schemas/user';
 import { Button } from '@/components/ui/button';
 import { ColleaguePicker } from '@/components/ui/colleague-picker';
 import { FormField } from '@/components/ui/form-field';
+import { LeaveGuard } from '@/components/ui/leave-guard';
 import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
 import { TOUCH } from '@/constants/tokens';
@@ -28,18 +29,21 @@ export function TransferSheet({ conversationId, ...sheet }: TransferSheetProps):
   const { t } = useTranslation('inbox');
   const navigation = useNavigation();
   const [to, setTo] = useState<User | null>(null);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(noteSchema),
     defaultValues: { note: '' },
     mode: 'onChange',
   });
   const transfer = useAction('inbox.transfer');
+  const done = transfer.isSuccess;
+  useEffect(() => {
+    if (done && navigation.isFocused()) navigation.goBack();
+  }, [done, navigation]);
 
   function send({ id, displayName }: User, note: string): void {
     const onSuccess = (): void => {
       sheet.onClose();
       showToast(t('transfer.done', { name: displayName }));
-      navigation.goBack();
     };
     transfer.mutate({ conversationId, toUserId: id, note }, { onSuccess });
   }
@@ -64,9 +68,12 @@ export function TransferSheet({ conversationId, ...sheet }: TransferSheetProps):
     </>
   );
   return (
-    <Sheet {...sheet} flush title={t('transfer.title')} icon={IconUserShare} footer={footer}>
-      <ColleaguePicker role="radio" selectedIds={to ? [to.id] : []} onPick={setTo} />
-    </Sheet>
+    <>
+      <Sheet {...sheet} flush title={t('transfer.title')} icon={IconUserShare} footer={footer}>
+        <ColleaguePicker role="radio" selectedIds={to ? [to.id] : []} onPick={setTo} />
+      </Sheet>
+      <LeaveGuard unsaved={formState.isDirty && !done} />
+    </>
   );
 }
 
