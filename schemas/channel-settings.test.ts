@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { mailboxSchema, webSettingsSchema } from './channel-settings';
+import { webSettingsSchema } from './channel-settings';
 
 test('sites typed in any usual way become the origins that a browser reports', () => {
   const origins =
@@ -15,12 +15,5 @@ test.each(['', '*.example.com', 'ftp://example.com', 'help@example.com'])(
   '%j is no site',
   (origins) => {
     expect(webSettingsSchema.safeParse({ origins }).success).toBe(false);
-  },
-);
-
-test.each(['a@b.example\r\nBcc: c@d.example', 'a@b.example, c@d.example', 'nobody'])(
-  '%j is no mailbox',
-  (typed) => {
-    expect(mailboxSchema.safeParse(typed).success).toBe(false);
   },
 );

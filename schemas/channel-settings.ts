@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { mailboxSchema } from './mailbox';
 import { certificatesSchema, hostSchema } from './pbx-settings';
 import { orBlank } from './typed-text';
 
@@ -40,14 +41,6 @@ export const maxSettingsSchema = z.strictObject({
     .trim()
     .regex(/^[!-~]{10,500}$/),
 });
-
-/** One mailbox, with nothing that could start another or a new header. */
-export const mailboxSchema = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .max(254)
-  .regex(/^[^\s\p{C}@<>()[\],;:"\\]+@[\p{L}\p{N}._-]+$/u);
 
 const typedNumber = (most: number, reason: string): z.ZodType<number, string> =>
   z

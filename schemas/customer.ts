@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { ClientConversation } from './conversation';
 import type { Language } from './device';
+import { mailboxSchema } from './mailbox';
 import { digitsOf, parseNumber } from './phone-number';
 
 export const MAX_NAME_LENGTH = 120;
@@ -65,10 +66,7 @@ export const nameSchema = z.string().trim().max(MAX_NAME_LENGTH);
 export const phoneSchema = pasted.refine(
   (typed) => 'number' in parseNumber(typed) && digitsOf(typed).length >= 3,
 );
-export const emailSchema = pasted
-  .toLowerCase()
-  .max(254)
-  .regex(/^[^\s@<>(),;:"]+@[^\s@<>(),;:".]+(?:\.[^\s@<>(),;:".]+)+$/);
+export const emailSchema = pasted.pipe(mailboxSchema);
 
 /** What an employee can edit. */
 export const cardSchema = z.strictObject({

@@ -71,6 +71,10 @@ test('the mail test names a wrong password and a certificate that is trusted onl
   });
   expect(await problemWith({ password: SMTP_PASSWORD })).toBeUndefined();
   await expect(problemWith({ username: 'another' })).rejects.toMatchObject({ field: 'password' });
+  const damaged = typed.caCertificate.split('\n').toSpliced(3, 1).join('\n');
+  await expect(problemWith({ caCertificate: damaged })).rejects.toMatchObject({
+    field: 'caCertificate',
+  });
 
   expect(await company.post('email', rawMail({}))).toBe(200);
   const secret = await administer('channels.newEmailSecret');

@@ -1,22 +1,11 @@
-import { X509Certificate } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { Admin } from '@schemas/company';
-import { certificatesIn } from '@schemas/pbx-settings';
 import type { PbxSettings } from '@schemas/sip-account';
+import { checkCertificates } from '../core/certificates';
 import { collection, one } from '../core/documents';
-import { refuse } from '../core/refuse';
 import { newSecret, sha256 } from '../core/secrets';
 import { inCompany, type Directory } from './accounts';
 import { audit, changedFields } from './audit';
-
-/** A damaged certificate would take every line of the company down. */
-function checkCertificates(pem: string): void {
-  try {
-    for (const certificate of certificatesIn(pem)) new X509Certificate(certificate);
-  } catch {
-    throw refuse('certificate', 'caCertificate');
-  }
-}
 
 export async function savePbx({ db }: Directory, admin: Admin, pbx: PbxSettings): Promise<void> {
   if (pbx.caCertificate) checkCertificates(pbx.caCertificate);

@@ -4,6 +4,7 @@ import type { EmailSettings } from '@schemas/channel-settings';
 import type { Admin } from '@schemas/company';
 import type { Channel } from '@schemas/conversation';
 import { audit } from '../accounts/audit';
+import { checkCertificates } from '../core/certificates';
 import { refuse } from '../core/refuse';
 import { newSecret, sha256 } from '../core/secrets';
 import type { Handlers } from '../core/serve-actions';
@@ -80,6 +81,7 @@ export const channelHandlers: Handlers<typeof channelActions, Admin> = {
   },
 
   async 'channels.saveEmail'(server, admin, email) {
+    if (email.caCertificate) checkCertificates(email.caCertificate);
     const { email: before } = await readSettings(server.db, admin.companyId);
     // The stored password goes to no other server, or it could be read off there.
     const isSameAccount = before?.host === email.host && before.username === email.username;

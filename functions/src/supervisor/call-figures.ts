@@ -40,12 +40,13 @@ export async function listCalls(
   agent: User,
   { outcomes, after, ...range }: TimeRange & { outcomes: CallOutcome[]; after: string | null },
 ): Promise<{ calls: CallRecord[]; next: string | null }> {
-  let query = incomingCalls(db, agent, range, outcomes).limit(PAGE);
+  let query = incomingCalls(db, agent, range, outcomes).limit(PAGE + 1);
   if (after) {
     const last = await collection(db, 'callRecords').doc(after).get();
     if (one(last)?.userId !== agent.id) throw refuse('not-found');
     query = query.startAfter(last);
   }
-  const calls = all(await query.get());
-  return { calls, next: calls[PAGE - 1]?.id ?? null };
+  const found = all(await query.get());
+  const calls = found.slice(0, PAGE);
+  return { calls, next: found.length > PAGE ? calls.at(-1)!.id : null };
 }

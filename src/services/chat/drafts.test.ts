@@ -74,3 +74,16 @@ it('gives a cancelled upload’s caption back, and removes its file', async () =
   drafts.takeBack(queued()[0].id);
   expect([draft().text, queued(), files.size]).toEqual(['The plan', [], 0]);
 });
+
+it.each([
+  [{}, { replyToId: 'm1', quote: 'Which plan?' }],
+  [{ replyToId: 'm2' }, { replyToId: 'm2', quote: null }],
+])('gives a cancelled upload’s reply back unless another was begun: %j', async (begun, reply) => {
+  const { drafts, queued, draft } = start();
+  await drafts.attach(chat, 'file', picked(10));
+  drafts.change('chat', { replyToId: 'm1', quote: 'Which plan?' });
+  await drafts.send(chat);
+  drafts.change('chat', begun);
+  drafts.takeBack(queued()[0].id);
+  expect(draft()).toMatchObject(reply);
+});

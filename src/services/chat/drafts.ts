@@ -39,7 +39,7 @@ export interface Drafts {
   discard(conversationId: string): void;
   /** Moves the draft to the outbox. If that cannot store it, the draft comes back. */
   send(to: Destination): Promise<void>;
-  /** Cancels an upload. The text that went with the files returns to the composer. */
+  /** Cancels an upload. The text and the reply that went with the files return to the composer. */
   takeBack(messageId: string): void;
 }
 
@@ -109,8 +109,10 @@ export function startDrafts(
     takeBack(messageId) {
       const item = outbox.store.getState().items.find(({ id }) => id === messageId);
       if (!item || !outbox.mayDiscard(messageId)) return;
-      const texts = [item.text, draftOf(item.conversationId).text];
-      change(item.conversationId, { text: texts.filter(Boolean).join('\n') });
+      const draft = draftOf(item.conversationId);
+      const text = [item.text, draft.text].filter(Boolean).join('\n');
+      const { replyToId, quote } = draft.replyToId ? draft : item;
+      change(item.conversationId, { text, replyToId, quote });
       outbox.discard(messageId);
     },
 

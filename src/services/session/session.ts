@@ -115,7 +115,7 @@ export function startSession(phone: Phone): Session {
         if (owner?.userId !== user.id) await clearForNewcomer(phone);
         await saveOwner(storage, { state: 'open', userId: user.id, user });
         // A wipe took the stored settings along, and the ones in use should outlast a restart.
-        await settings.change({});
+        await settings.change({}).catch(log.failure('saving the settings'));
         open(user);
       }),
     signOut: () => inTurn(() => leave(null)),

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Language } from '@schemas/device';
 import type { KeyValueStorage } from '@/platform/storage';
 import { decode, encode } from '../storage/format';
+import { storeMakingRoom } from '../storage/saved-data';
 
 const KEY = 'offhook/settings';
 
@@ -27,7 +28,7 @@ export function createSettings(storage: KeyValueStorage, language: Language): Se
     },
     change(changes) {
       store.setState(changes);
-      return storage.setItem(KEY, encode(store.getState()));
+      return storeMakingRoom(storage, KEY, encode(store.getState()));
     },
   };
 }

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { Address, Attachment } from 'postal-mime';
-import { mailboxSchema } from '@schemas/channel-settings';
+import { mailboxSchema } from '@schemas/mailbox';
 import { fileName, type FileContent } from '../files/file-content';
 import { textOfHtml } from './html-text';
 import { kindOfMail, type MailKind } from './mail-kind';

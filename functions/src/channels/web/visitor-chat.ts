@@ -70,9 +70,9 @@ export async function answerVisitor(
     case 'history': {
       const latest = chat.orderBy('sentAt', 'desc');
       if (!request.beforeId) return page(latest);
-      return page(
-        latest.startAfter(Timestamp.fromMillis((await own(request.beforeId)).sentAt + 1)),
-      );
+      const { id } = await own(request.beforeId);
+      // The document is the cursor, because messages can share a time.
+      return page(latest.startAfter(await messages.doc(id).get()));
     }
     case 'poll':
       return page(

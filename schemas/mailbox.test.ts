@@ -1,0 +1,18 @@
+import { expect, test } from 'vitest';
+import { cardSchema } from './customer';
+import { mailboxSchema } from './mailbox';
+
+test.each(['a@b.example\r\nBcc: c@d.example', 'a@b.example, c@d.example', 'nobody'])(
+  '%j is no mailbox',
+  (typed) => {
+    expect(mailboxSchema.safeParse(typed).success).toBe(false);
+  },
+);
+
+test.each(['user@intranet', 'Маша@мебель.рф', "o'neil+shop@example.com"])(
+  'a card made from a mail by %j can be saved again',
+  (sender) => {
+    const card = { name: '', phones: [], emails: [mailboxSchema.parse(sender)] };
+    expect(cardSchema.parse(card)).toEqual(card);
+  },
+);
