@@ -1,3 +1,5 @@
+import { cutText } from './cut-text';
+
 // firestore.rules holds messages to the same four limits.
 export const MAX_ATTACHMENT_BYTES = 50 * 1024 * 1024;
 export const MAX_ATTACHMENTS = 5;
@@ -93,9 +95,15 @@ export interface Preview {
 }
 
 export function previewOf({ text, attachments }: Pick<Message, 'text' | 'attachments'>): Preview {
-  // Cut between characters: half an emoji cannot be stored.
-  const start = [...text.trim().slice(0, PREVIEW_LENGTH * 2)].slice(0, PREVIEW_LENGTH).join('');
+  const start = cutText(text.trim(), PREVIEW_LENGTH);
   return { text: start.replace(/\s+/g, ' '), attachmentType: attachments[0]?.type ?? null };
+}
+
+/** Whether the customer has a message before them. A note never is. */
+export function customerHasSeen({ authorType, delivery }: Message): boolean {
+  return (
+    authorType === 'customer' || (authorType === 'employee' && delivery?.state === 'delivered')
+  );
 }
 
 /** The reactions with one person's emoji switched on or off. Doing it twice changes nothing. */

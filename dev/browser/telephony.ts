@@ -1,11 +1,11 @@
 import type { EndedCall } from '@/platform/sip-engine';
+import { isRinging } from '@/services/call/state';
 import { createBrowserEngine } from './engine';
 import { handsetName, handsetSettings } from './handset';
 import { openSocket } from './network';
 import { createOutput, type Sound } from './sound/output';
 import { CALL_WAITING, RINGBACK, RINGTONE, steadyTone } from './sound/tones';
 import { createAudioSystem } from './system/audio-system';
-import { rings } from './system/call-cards';
 import { createCallSystem } from './system/call-system';
 import { BUILT_IN, HEADSETS } from './system/headsets';
 
@@ -46,6 +46,6 @@ export const callSystem = createCallSystem(sipEngine, audioSystem);
 
 const ringer = createOutput('ringer');
 callSystem.store.subscribe(({ calls }) => {
-  if (calls.some(rings)) ringer.play(calls.every(rings) ? RINGTONE : CALL_WAITING);
+  if (calls.some(isRinging)) ringer.play(calls.every(isRinging) ? RINGTONE : CALL_WAITING);
   else ringer.play(null);
 });

@@ -26,7 +26,7 @@ export function createI18n(language: Language): i18n {
 
 /** Words why something failed. Each area lists its own reasons under `reasons`. */
 export function describeReason(instance: i18n, reason: string): string {
-  for (const area of Object.keys(catalogues.en)) {
+  for (const area of Object.keys(instance.getDataByLanguage(instance.language) ?? {})) {
     const text: unknown = instance.getResource(instance.language, area, `reasons.${reason}`);
     if (typeof text === 'string') return text;
   }

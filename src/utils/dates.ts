@@ -11,6 +11,8 @@ export interface DateWords {
   time: (at: number) => string;
   /** Jan 8, with the year if it is another one. */
   date: (at: number) => string;
+  /** Jan 8, 2:05 PM */
+  dateAndTime: (at: number) => string;
   /** Today, Yesterday, or Friday, January 8: for the heading of a day. */
   day: (at: number) => string;
   /** The time if today, otherwise Yesterday or the date: for the corner of a row. */
@@ -26,6 +28,7 @@ export function dateWords(language: string, t: TFunction): DateWords {
   return {
     time,
     date,
+    dateAndTime: (at) => `${date(at)}, ${time(at)}`,
     day: (at) =>
       [t('dates.today'), t('dates.yesterday')][daysAgo(at)] ??
       format(at, t(isThisYear(at) ? 'dates.long' : 'dates.longWithYear'), options),

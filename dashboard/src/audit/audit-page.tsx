@@ -16,7 +16,7 @@ export function AuditPage(): ReactElement {
   const query = useAnswer('audit.list', { after: cursors.at(-1) ?? null });
 
   const columns: Column<AuditView>[] = [
-    { title: t('audit.when'), cell: ({ at }) => `${dates.date(at)}, ${dates.time(at)}` },
+    { title: t('audit.when'), cell: ({ at }) => dates.dateAndTime(at) },
     {
       title: t('audit.what'),
       kind: 'lead',

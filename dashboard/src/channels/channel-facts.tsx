@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChannelHealth } from '@schemas/actions/channels';
+import { useDates } from '@/hooks/use-dates';
 
 type ChannelFactsProps = ChannelHealth & { label: string; value: string };
 
@@ -10,11 +11,8 @@ export function ChannelFacts({
   lastMessageAt,
   lastProblem,
 }: ChannelFactsProps): ReactElement {
-  const { t, i18n } = useTranslation('channels');
-  const { format } = new Intl.DateTimeFormat(i18n.language, {
-    dateStyle: 'medium',
-    timeStyle: 'short',
-  });
+  const { t } = useTranslation('channels');
+  const dates = useDates();
 
   return (
     <dl className="columns" style={{ color: 'var(--strong)', overflowWrap: 'anywhere' }}>
@@ -24,7 +22,7 @@ export function ChannelFacts({
       </div>
       <div>
         <dt className="hint">{t('lastMessage')}</dt>
-        <dd>{lastMessageAt ? format(lastMessageAt) : t('noMessage')}</dd>
+        <dd>{lastMessageAt ? dates.dateAndTime(lastMessageAt) : t('noMessage')}</dd>
       </div>
       <div style={{ gridColumn: lastProblem ? '1 / -1' : 'auto' }}>
         <dt className="hint">{t('lastError')}</dt>
@@ -32,7 +30,7 @@ export function ChannelFacts({
           <dd>
             <p className="error">{t(`problems.${lastProblem.kind}`)}</p>
             <p className="hint">
-              {[format(lastProblem.at), lastProblem.detail].filter(Boolean).join(' · ')}
+              {[dates.dateAndTime(lastProblem.at), lastProblem.detail].filter(Boolean).join(' · ')}
             </p>
           </dd>
         ) : (

@@ -1,4 +1,5 @@
 import type { EngineCall } from '@/platform/sip-engine';
+import { isRinging } from '@/services/call/state';
 
 /** Each button names the state that it leads to, so a second press changes nothing. */
 export type CallButton =
@@ -25,9 +26,6 @@ export interface CallCard {
   toggles: CallButton[];
 }
 
-export const rings = (call: EngineCall): boolean =>
-  call.direction === 'in' && call.phase !== 'connected' && !call.answerWanted;
-
 function statusOf(call: EngineCall): string {
   if (call.phase !== 'connected') return call.answerWanted ? 'Connecting…' : 'Calling…';
   if (call.reconnecting) return 'Reconnecting…';
@@ -41,11 +39,11 @@ export function callCards(
   names: Record<string, string>,
   speakerOn: boolean,
 ): CallCard[] {
-  const lineBusy = !calls.every(rings);
+  const lineBusy = !calls.every(isRinging);
   return calls.map((call) => {
     const { id: callId, connectedAt } = call;
     const card = { callId, connectedAt, title: names[callId] ?? call.remoteNumber };
-    if (rings(call)) {
+    if (isRinging(call)) {
       const status = lineBusy ? 'Answering ends the current call' : 'Incoming call';
       const main: CallButton[] = ['Decline', lineBusy ? 'End and answer' : 'Answer'];
       return { ...card, status, rings: true, main, toggles: [] };

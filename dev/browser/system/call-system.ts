@@ -2,9 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { RegistrationState } from '@schemas/sip-account';
 import type { EndedCall, EngineCall, EngineEvent, SipEngine } from '@/platform/sip-engine';
 import type { SystemCalls, SystemRequest } from '@/platform/system-calls';
+import { isRinging } from '@/services/call/state';
 import { createMailbox } from '../../push/mailbox';
 import type { AudioSystem } from './audio-system';
-import { callCards, rings, type CallButton, type CallCard } from './call-cards';
+import { callCards, type CallButton, type CallCard } from './call-cards';
 
 export type CellularCall = 'none' | 'ringing' | 'answered';
 
@@ -44,7 +45,7 @@ function after(state: CallSystemState, event: EngineEvent): Partial<CallSystemSt
   const { call } = event;
   const calls = [...new Map([...state.calls, call].map((it) => [it.id, it])).values()];
   // Only one call can have the audio, so going back to the work call ends the cellular one.
-  const takesAudio = state.cellular === 'answered' && !rings(call) && !call.held;
+  const takesAudio = state.cellular === 'answered' && !isRinging(call) && !call.held;
   return takesAudio ? { calls, cellular: 'none' } : { calls };
 }
 
@@ -84,7 +85,7 @@ export function createCallSystem(engine: SipEngine, audio: AudioSystem): CallSys
     },
     setCellular(cellular) {
       store.setState({ cellular });
-      const call = store.getState().calls.find((it) => !rings(it));
+      const call = store.getState().calls.find((it) => !isRinging(it));
       if (call && cellular === 'answered') actions[call.connectedAt ? 'Hold' : 'Hang up'](call.id);
     },
     systemCalls: {

@@ -3,10 +3,10 @@ import * as logger from 'firebase-functions/logger';
 import { FORMAT_VERSION as v } from '@schemas/document';
 import { eraseChatData } from '../chat';
 import { all, collection, collectionOf, one, type Collection } from '../core/documents';
+import { mapLimited } from '../core/map-limited';
 import type { Server } from '../core/server';
 import { settleAll } from '../core/settle-all';
 import { settleConversationsOf } from '../inbox';
-import { inGroups } from '../inbox/in-groups';
 import { inCompany, type Scope } from './accounts';
 import { dropLockedOutDevices, hasOutlivedRequests } from './lock-out';
 import { settleSignIn } from './sign-ins';
@@ -54,7 +54,7 @@ export async function changeAccounts(
   });
 
   let finished = true;
-  await inGroups(changed, async (id) => {
+  await mapLimited(changed, async (id) => {
     if (!(await followUp(server, { id, companyId }))) finished = false;
   });
   return { finished };
@@ -63,7 +63,7 @@ export async function changeAccounts(
 /** A duty stays for a while after it succeeds: a request admitted before the change may still write. */
 export async function sweepFollowUps(server: Server): Promise<void> {
   const { db } = server;
-  await inGroups(all(await followUps(db).get()), async (duty) => {
+  await mapLimited(all(await followUps(db).get()), async (duty) => {
     const last = hasOutlivedRequests(duty.queuedAt);
     if (!(await followUp(server, duty)) || !last) return;
     const ref = followUps(db).doc(duty.id);

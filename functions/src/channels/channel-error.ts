@@ -1,4 +1,5 @@
 import type { ChannelProblem } from '@schemas/actions/channels';
+import { cutText } from '@schemas/cut-text';
 
 /** A failure after which the other side certainly has not taken the message. */
 export class ChannelError extends Error {
@@ -12,7 +13,7 @@ export class ChannelError extends Error {
 
 export function problemOf(error: unknown): ChannelProblem {
   const kind = error instanceof ChannelError ? error.kind : 'unreachable';
-  return { kind, detail: (error instanceof Error ? error.message : String(error)).slice(0, 300) };
+  return { kind, detail: cutText(error instanceof Error ? error.message : String(error), 300) };
 }
 
 /** Classes a failure to open a connection. Nothing has been sent by then. */

@@ -1,10 +1,9 @@
-import { previewOf, type Message } from '@schemas/message';
+import { customerHasSeen, previewOf, type Message } from '@schemas/message';
 
-/** Whether the customer of a conversation has a message before them. A note never is. */
+/** Whether a message is in this conversation, and its customer has seen it. */
 export function isSeenIn(conversationId: string, message: Message | null): message is Message {
   if (message?.kind !== 'client' || message.conversationId !== conversationId) return false;
-  if (message.authorType === 'customer') return true;
-  return message.authorType === 'employee' && message.delivery?.state === 'delivered';
+  return customerHasSeen(message);
 }
 
 /** A quote is cut from the stored parent, so that it can carry no other text. */

@@ -2,9 +2,9 @@ import type { ClientConversation } from '@schemas/conversation';
 import { inboxNotice, type NoticeKind } from '@schemas/inbox-notice';
 import type { Message } from '@schemas/message';
 import { all, collection, one } from '../core/documents';
+import { mapLimited } from '../core/map-limited';
 import type { Server } from '../core/server';
 import { pushToUser } from '../push/push-to-user';
-import { inGroups } from './in-groups';
 
 async function queueWatchers({ db }: Server, companyId: string): Promise<string[]> {
   const users = collection(db, 'users').where('companyId', '==', companyId);
@@ -40,7 +40,7 @@ export async function announce(server: Server, message: Message): Promise<void> 
 
   const [kind, userIds] = audience;
   const news = { kind, messageId: message.id, conversation };
-  await inGroups(userIds, (userId) =>
+  await mapLimited(userIds, (userId) =>
     pushToUser(server, userId, (language) => inboxNotice(news, userId, language)),
   );
 }

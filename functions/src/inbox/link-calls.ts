@@ -1,7 +1,7 @@
 import { FieldPath, type Firestore } from 'firebase-admin/firestore';
 import { all, collection, one } from '../core/documents';
+import { mapLimited } from '../core/map-limited';
 import { contactOwners, ownerRef, type Contact } from './contacts';
-import { inGroups } from './in-groups';
 
 const PAGE = 400;
 
@@ -33,7 +33,7 @@ export async function linkPendingCalls(db: Firestore, companyId?: string): Promi
   const pending = contactOwners(db).where('callsPending', '==', true);
   const numbers = await (companyId ? pending.where('companyId', '==', companyId) : pending).get();
 
-  await inGroups(numbers.docs, async (number) => {
+  await mapLimited(numbers.docs, async (number) => {
     let after: string | null = null;
     do after = await linkPage(db, number.data(), after);
     while (after);

@@ -1,8 +1,8 @@
 import type { User } from '@schemas/user';
 import { collection, one } from '../core/documents';
+import { mapLimited } from '../core/map-limited';
 import type { Server } from '../core/server';
 import { handOver, viewersFor } from './hand-over';
-import { inGroups } from './in-groups';
 
 /**
  * Brings a person's private conversations in line with their account: back to the queue if it
@@ -17,7 +17,7 @@ export async function settleConversationsOf(
     .where('assigneeId', '==', user.id)
     .get();
 
-  await inGroups(held.docs, async ({ ref }) => {
+  await mapLimited(held.docs, async ({ ref }) => {
     const works = await db.runTransaction(async (tx) => {
       const conversation = one(await tx.get(ref));
       const account = one(await tx.get(collection(db, 'users').doc(user.id)));

@@ -1,6 +1,7 @@
 import type { FieldValue, Firestore, Timestamp, Transaction } from 'firebase-admin/firestore';
 import { EVERYONE, type ClientConversation } from '@schemas/conversation';
 import { emailSchema, MAX_NAME_LENGTH } from '@schemas/customer';
+import { cutText } from '@schemas/cut-text';
 import { FORMAT_VERSION } from '@schemas/document';
 import type { Message } from '@schemas/message';
 import { collection, one } from '../core/documents';
@@ -60,10 +61,7 @@ export async function readThread(
 
 /** One line, cut without splitting a character. */
 function asName(text: string): string {
-  return text
-    .replace(/\s+/g, ' ')
-    .slice(0, MAX_NAME_LENGTH)
-    .replace(/\p{Surrogate}$/u, '');
+  return cutText(text.replace(/\s+/g, ' '), MAX_NAME_LENGTH);
 }
 
 /** Puts a new conversation on its customer's card, making the card if need be. Gives the name. */

@@ -2,10 +2,10 @@ import type { supervisorActions } from '@schemas/actions/supervisor';
 import { rangeFault, type TimeRange } from '@schemas/call-stats';
 import type { User } from '@schemas/user';
 import { all, collection, one } from '../core/documents';
+import { mapLimited } from '../core/map-limited';
 import { refuse } from '../core/refuse';
 import type { Handlers } from '../core/serve-actions';
 import { handOver } from '../inbox/hand-over';
-import { inGroups } from '../inbox/in-groups';
 import { countCalls, listCalls } from './call-figures';
 
 function requireSupervisor(user: User | null): asserts user is User {
@@ -25,7 +25,7 @@ export const supervisorHandlers: Handlers<typeof supervisorActions, User> = {
       .where('companyId', '==', user.companyId)
       .where('supervisorId', '==', user.id)
       .get();
-    return inGroups([user, ...all(subordinates)], (agent) => countCalls(db, agent, range));
+    return mapLimited([user, ...all(subordinates)], (agent) => countCalls(db, agent, range));
   },
 
   async 'supervisor.calls'({ db }, user, { agentId, ...page }) {

@@ -1,9 +1,9 @@
 import type { EngineCall, SipEngine } from '@/platform/sip-engine';
 import type { Unsubscribe } from '@/platform/subscription';
+import { isRinging } from '../call/state';
 
 /** A call that only rings leaves the audio to the ringtone. */
-const hasAudio = (call: EngineCall): boolean =>
-  call.direction === 'out' || call.answerWanted || call.phase === 'connected';
+const hasAudio = (call: EngineCall): boolean => !isRinging(call);
 
 /** Reports whether any call has audio, also one that began before JavaScript started. */
 export function followCallAudio(

@@ -1,4 +1,5 @@
 import { MAX_CALL_SECONDS, MAX_CALL_TEXT, type CallReport } from '@schemas/call-record';
+import { cutText } from '@schemas/cut-text';
 import type { EndedCall, EndReason } from '@/platform/sip-engine';
 
 type Result = Pick<CallReport, 'result'> & Partial<Pick<CallReport, 'detail'>>;
@@ -20,11 +21,11 @@ function resultOf({ direction, connectedAt, reason }: EndedCall): Result {
 export function toReport(call: EndedCall): CallReport {
   const seconds = Math.round((call.endedAt - (call.connectedAt ?? call.endedAt)) / 1000);
   return {
-    callId: call.id.slice(0, MAX_CALL_TEXT) || String(call.startedAt),
+    callId: cutText(call.id, MAX_CALL_TEXT) || String(call.startedAt),
     direction: call.direction,
     detail: null,
     ...resultOf(call),
-    remoteNumber: call.remoteNumber.slice(0, MAX_CALL_TEXT),
+    remoteNumber: cutText(call.remoteNumber, MAX_CALL_TEXT),
     startedAt: Math.round(call.startedAt),
     durationSec: Math.min(Math.max(seconds, 0), MAX_CALL_SECONDS),
   };

@@ -1,3 +1,4 @@
+import { cutText } from '@schemas/cut-text';
 import { HttpRefusal } from '../../core/http';
 import { sha256 } from '../../core/secrets';
 import type { Server } from '../../core/server';
@@ -26,8 +27,8 @@ function customerOf({ from, replyTo }: Mail, ownAddress: string | undefined): Ma
   return customer.address === ownAddress ? null : customer;
 }
 
-function cut(text: string, length = MAX_TEXT_LENGTH): string {
-  return text.length <= length ? text : `${text.slice(0, length).replace(/\p{Cs}$/u, '')}…`;
+function abridged(text: string, length = MAX_TEXT_LENGTH): string {
+  return text.length <= length ? text : `${cutText(text, length)}…`;
 }
 
 /** A mail too big for a message shows its start, and comes whole as a file. */
@@ -40,8 +41,8 @@ function fitted(
     return { text, quotedHistory, files };
   const whole = { name: 'whole-mail.eml', mimeType: 'message/rfc822', bytes: raw };
   return {
-    text: cut(text),
-    quotedHistory: cut(quotedHistory),
+    text: abridged(text),
+    quotedHistory: abridged(quotedHistory),
     files: [...files.slice(0, MAX_FILES), whole],
   };
 }
@@ -64,7 +65,7 @@ export async function receiveMail(
   // Our mail had one recipient, so whoever answers it reads that mailbox, under any address.
   const address = ourParent?.address ?? customer.address;
   const isFromForm = customer.address !== mail.from?.address;
-  const subject = cut(mail.subject, MAX_SUBJECT_LENGTH);
+  const subject = abridged(mail.subject, MAX_SUBJECT_LENGTH);
 
   await ingest(server, {
     ...fitted(mail, raw),

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ClientConversation } from '@schemas/conversation';
 import type { Customer } from '@schemas/customer';
-import type { Message } from '@schemas/message';
+import { customerHasSeen, type Message } from '@schemas/message';
 import { Timeline } from '@/components/chat/timeline';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useCustomerTitle } from '@/hooks/use-customer-title';
@@ -27,9 +27,6 @@ interface CustomerTimelineProps {
 }
 
 const isReply = ({ authorType }: Message): boolean => authorType === 'employee';
-const customerHasSeen = ({ authorType, delivery }: Message): boolean =>
-  authorType === 'customer' || delivery?.state === 'delivered';
-
 export function CustomerTimeline({
   customer,
   threads,
