@@ -62,7 +62,7 @@ const pasted = z
   .overwrite((text) => text.normalize('NFKC').replace(/\p{Cf}/gu, ''))
   .trim();
 
-export const nameSchema = z.string().trim().max(MAX_NAME_LENGTH);
+export const customerNameSchema = z.string().trim().max(MAX_NAME_LENGTH);
 export const phoneSchema = pasted.refine(
   (typed) => 'number' in parseNumber(typed) && digitsOf(typed).length >= 3,
 );
@@ -70,7 +70,7 @@ export const emailSchema = pasted.pipe(mailboxSchema);
 
 /** What an employee can edit. */
 export const cardSchema = z.strictObject({
-  name: nameSchema,
+  name: customerNameSchema,
   phones: z.array(phoneSchema).max(MAX_CONTACTS),
   emails: z.array(emailSchema).max(MAX_CONTACTS),
 });

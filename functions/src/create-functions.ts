@@ -20,6 +20,8 @@ import { serveActions } from './core/serve-actions';
 import { createServer, type ServerParts } from './core/server';
 import { settleAll } from './core/settle-all';
 import { inboxHandlers, sweepInbox } from './inbox';
+import { mediaHandlers } from './media/handlers';
+import { sweepUploads } from './media/open-uploads';
 import { sessionHandlers } from './session/handlers';
 import { createStandingFunction } from './session/standing';
 import { supervisorHandlers } from './supervisor';
@@ -50,6 +52,7 @@ export function createFunctions({
       ...sessionHandlers,
       ...callHandlers,
       ...chatHandlers,
+      ...mediaHandlers,
       ...inboxHandlers,
       ...deliveryHandlers,
       ...supervisorHandlers,
@@ -70,7 +73,12 @@ export function createFunctions({
       },
     ),
     sweep: onSchedule({ schedule: 'every 5 minutes', memory: '1GiB', timeoutSeconds: 280 }, () =>
-      settleAll([sweepAccounts(server), sweepChannels(server), sweepInbox(server)]),
+      settleAll([
+        sweepAccounts(server),
+        sweepChannels(server),
+        sweepInbox(server),
+        sweepUploads(server),
+      ]),
     ),
   };
 }

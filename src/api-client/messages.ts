@@ -29,7 +29,7 @@ export type NewMessage = Pick<
 /** The latest messages, those before a time, or those from a time on. */
 export type MessageRange = { before: number | null } | { from: number };
 
-function within(messages: Query, range: MessageRange): Query {
+function inRange(messages: Query, range: MessageRange): Query {
   if ('from' in range) {
     const from = where('sentAt', '>=', Timestamp.fromMillis(range.from));
     return query(messages, from, orderBy('sentAt'));
@@ -52,7 +52,7 @@ export function watchMessages(
     where('conversationId', 'in', conversationIds),
     where('kind', '==', kind),
   );
-  return watchAll(query(within(messages, range), limit(count)), observer);
+  return watchAll(query(inRange(messages, range), limit(count)), observer);
 }
 
 export function fetchMessage(backend: Backend, id: string): Promise<Message | null> {

@@ -1,4 +1,4 @@
-import type { Days } from '@/services/inbox/periods';
+import type { Days } from '@/services/supervisor/periods';
 import { useDates } from './use-dates';
 
 /** Jan 2 – Jan 8, or the one date of a single day. */

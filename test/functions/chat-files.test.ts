@@ -5,7 +5,7 @@ import { createCourier } from '@/services/outbox/courier';
 import { counted, playChat, say } from '../../dev/seed/chat-script';
 import { customerWrites } from '../../dev/seed/customer-writes';
 import { afterTeamMessage, eraseChatData } from '../../functions/src/chat';
-import { sweepInbox } from '../../functions/src/inbox';
+import { sweepUploads } from '../../functions/src/media/open-uploads';
 import { fileKey } from '../../functions/src/media/file-key';
 import { newMessage } from '../support/chat-account';
 import { act, chatOf, messageOf, refusal } from '../support/chat-server';
@@ -118,7 +118,7 @@ it('deletes an upload that stayed unsent for a month, and never one that a messa
   for (const entry of opened) await entry.ref.set({ ...entry.data(), grantedAt });
   await upload(place, 'resumed', 'c');
 
-  await sweepInbox(server);
+  await sweepUploads(server);
   const origin = { ...place, companyId, authorType: 'employee', authorId: anna.id } as const;
   const stored = async (id) => (await server.media.read(fileKey(origin, id)))?.toString();
   expect(await Promise.all(['sent', 'cancelled', 'resumed'].map(stored))).toEqual([

@@ -5,13 +5,18 @@ import { localPushGateway } from '../../dev/push/push-gateway';
 import { chatHandlers } from '../../functions/src/chat';
 import { collection, one } from '../../functions/src/core/documents';
 import { parseInput } from '../../functions/src/core/serve-actions';
+import { mediaHandlers } from '../../functions/src/media/handlers';
 import { testServer } from './company';
 import { memoryStorage } from './memory-storage';
 import { testPorts } from './stack';
 
 /** Runs a chat action in this process, as the `employee` function would. */
 export const act = async (user, action: string, input: unknown, server = testServer()) =>
-  chatHandlers[action](server, user, parseInput(chatActions[action].input, input));
+  ({ ...chatHandlers, ...mediaHandlers })[action](
+    server,
+    user,
+    parseInput(chatActions[action].input, input),
+  );
 
 /** Why a request was refused, by a handler or through the app's client. */
 export const refusal = (request: Promise<unknown>) =>

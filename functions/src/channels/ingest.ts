@@ -8,6 +8,7 @@ import {
 import { FORMAT_VERSION as v } from '@schemas/document';
 import type { Attachment, Message } from '@schemas/message';
 import { collection, one } from '../core/documents';
+import { failedWith } from '../core/failed-with';
 import { HttpRefusal } from '../core/http';
 import type { Server } from '../core/server';
 import { conversationIdOf, readThread, receiveInThread } from '../inbox';
@@ -125,8 +126,8 @@ export async function ingest(server: Server, inbound: Inbound): Promise<void> {
   const placed = { id: messageIdOf(inbound), companyId: from.companyId, conversationId };
   const attachments = await inTurn(conversationId, () =>
     db.runTransaction((tx) => write(db, tx, placed, inbound), { maxAttempts: 10 }),
-  ).catch(async (error: { code?: unknown }) => {
-    if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
+  ).catch(async (error: unknown) => {
+    if (!failedWith(error, GrpcStatus.ALREADY_EXISTS)) throw error;
     return one(await collection(db, 'messages').doc(placed.id).get())!.attachments;
   });
 

@@ -2,15 +2,12 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { GrpcStatus, Timestamp, type Firestore, type WriteBatch } from 'firebase-admin/firestore';
 import type { TeamChat } from '@schemas/team-chat';
 import { collection, one } from '../core/documents';
+import { failedWith } from '../core/failed-with';
 
 const MOST_TRIES = 30;
 const RETRY_STEP_MS = 40;
 
 export type ChatChange = Partial<Omit<TeamChat, 'id'>>;
-
-export function failedWith(error: unknown, status: GrpcStatus): boolean {
-  return (error as { code?: unknown }).code === status;
-}
 
 /**
  * Changes a chat, together with what `decide` adds to the batch, unless the chat has changed since

@@ -5,7 +5,7 @@ import type { User } from '@schemas/user';
 import { collection } from '../core/documents';
 import { refuse } from '../core/refuse';
 import type { Handlers } from '../core/serve-actions';
-import { mediaHandlers } from '../media/handlers';
+import type { MediaActions } from '../media/handlers';
 import { requireChat, requireReadableMessage } from './access';
 import { membershipHandlers } from './membership';
 import { searchChat } from './message-index';
@@ -15,9 +15,8 @@ import { markRead } from './read-markers';
 export { afterTeamMessage } from './after-message';
 export { eraseChatData } from './erase';
 
-export const chatHandlers: Handlers<typeof chatActions, User> = {
+export const chatHandlers: Handlers<Omit<typeof chatActions, keyof MediaActions>, User> = {
   ...membershipHandlers,
-  ...mediaHandlers,
 
   'chat.markRead': ({ db }, user, { chatId, upTo }) => markRead(db, user, chatId, upTo),
 

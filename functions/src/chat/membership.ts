@@ -4,11 +4,12 @@ import { FORMAT_VERSION } from '@schemas/document';
 import { MAX_GROUP_MEMBERS, MIN_OTHER_MEMBERS, ownerOf, type TeamChat } from '@schemas/team-chat';
 import type { User } from '@schemas/user';
 import { collection, one } from '../core/documents';
+import { failedWith } from '../core/failed-with';
 import { refuse } from '../core/refuse';
 import { sha256 } from '../core/secrets';
 import type { Handlers } from '../core/serve-actions';
 import { assertMember } from './access';
-import { changeChat, failedWith, withoutMember, type ChatChange } from './change-chat';
+import { changeChat, withoutMember, type ChatChange } from './change-chat';
 
 type MembershipActions = Pick<
   typeof chatActions,

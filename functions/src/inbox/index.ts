@@ -4,7 +4,7 @@ import type { User } from '@schemas/user';
 import type { Handlers } from '../core/serve-actions';
 import type { Server } from '../core/server';
 import { settleAll } from '../core/settle-all';
-import { closeUploads, sweepUploads } from '../media/open-uploads';
+import { closeUploads } from '../media/open-uploads';
 import { announce } from './announce';
 import { claim, close, markRead, take, transfer } from './conversations';
 import { mergeCustomers, saveCustomer } from './customers';
@@ -42,7 +42,7 @@ export function followConversation(server: Server, message: Message): Promise<vo
     : announce(server, message);
 }
 
-/** Finishes what was left half done: linking a number's calls, and files that were never sent. */
+/** Finishes what was left half done: linking a number's calls. */
 export function sweepInbox(server: Server): Promise<void> {
-  return settleAll([linkPendingCalls(server.db), sweepUploads(server)]);
+  return linkPendingCalls(server.db);
 }

@@ -6,7 +6,7 @@ import type { Handlers } from '../core/serve-actions';
 import { fileKey } from './file-key';
 import { openUpload } from './open-uploads';
 
-type MediaActions = Pick<typeof chatActions, 'chat.grantUpload' | 'chat.fileLink'>;
+export type MediaActions = Pick<typeof chatActions, 'chat.grantUpload' | 'chat.fileLink'>;
 
 export const mediaHandlers: Handlers<MediaActions, User> = {
   async 'chat.grantUpload'({ db, media }, user, { fileId, sizeBytes, ...place }) {

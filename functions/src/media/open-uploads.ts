@@ -6,7 +6,6 @@ import {
 } from 'firebase-admin/firestore';
 import { FORMAT_VERSION } from '@schemas/document';
 import { UNSENT_UPLOAD_KEPT_MS, type Message } from '@schemas/message';
-import { failedWith } from '../chat/change-chat';
 import {
   all,
   collection,
@@ -15,6 +14,7 @@ import {
   type Collection,
   type Stored,
 } from '../core/documents';
+import { failedWith } from '../core/failed-with';
 import { refuse } from '../core/refuse';
 import { sha256 } from '../core/secrets';
 import type { Server } from '../core/server';

@@ -8,7 +8,7 @@ import { Segments } from '@/components/ui/segments';
 import { space } from '@/constants/tokens';
 import { useEmployeeName } from '@/hooks/use-employee-name';
 import { useDirectory } from '@/hooks/use-services';
-import type { Days } from '@/services/inbox/periods';
+import type { Days } from '@/services/supervisor/periods';
 import { AgentBar } from './agent-bar';
 
 /** A large team shows this many at first, so that its conversations stay within reach. */

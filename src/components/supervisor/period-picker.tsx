@@ -6,7 +6,7 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { radius, space } from '@/constants/tokens';
 import { themedStyles } from '@/lib/theme';
-import { PRESET_NAMES, type Days, type Period } from '@/services/inbox/periods';
+import { PRESET_NAMES, type Days, type Period } from '@/services/supervisor/periods';
 import { RangeSheet } from './range-sheet';
 
 interface PeriodPickerProps {

@@ -9,7 +9,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/tokens';
 import { usePhone } from '@/hooks/use-services';
-import { rangeOf, type Days } from '@/services/inbox/periods';
+import { rangeOf, type Days } from '@/services/supervisor/periods';
 
 interface RangeSheetProps {
   initial: Days;

@@ -10,7 +10,7 @@ import { SkeletonRows } from '@/components/ui/skeleton';
 import type { useCallStats } from '@/hooks/use-call-stats';
 import { useDaysLabel } from '@/hooks/use-days-label';
 import { useOnline } from '@/hooks/use-services';
-import type { Days } from '@/services/inbox/periods';
+import type { Days } from '@/services/supervisor/periods';
 import { AgentChart } from './agent-chart';
 import { Totals } from './totals';
 

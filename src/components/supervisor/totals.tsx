@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import type { Accent } from '@/constants/colors';
 import { radius, space } from '@/constants/tokens';
 import { useTheme } from '@/lib/theme';
-import { answerRate } from '@/services/inbox/periods';
+import { answerRate } from '@/services/supervisor/periods';
 
 function Tile({
   label,

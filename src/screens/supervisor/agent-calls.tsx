@@ -14,7 +14,7 @@ import { useDaysLabel } from '@/hooks/use-days-label';
 import { useEmployeeName } from '@/hooks/use-employee-name';
 import type { ScreenProps } from '@/navigation/routes';
 import { Screen } from '@/navigation/screen';
-import { rangeOf } from '@/services/inbox/periods';
+import { rangeOf } from '@/services/supervisor/periods';
 
 const VIEWS = ['all', ...CALL_OUTCOMES] as const;
 

@@ -1,5 +1,5 @@
 import type { Screens } from '@/navigation/routes';
-import type { Days } from '@/services/inbox/periods';
+import type { Days } from '@/services/supervisor/periods';
 import { AgentCallsScreen } from './agent-calls';
 
 export { SupervisorTab } from './supervisor-tab';

@@ -11,7 +11,7 @@ import { useWorkspace } from '@/hooks/use-services';
 import { useSiftedList } from '@/hooks/use-sifted-list';
 import { useTheme } from '@/lib/theme';
 import { openTeamConversations } from '@/services/inbox/lists';
-import { daysOf, rangeOf, type Period } from '@/services/inbox/periods';
+import { daysOf, rangeOf, type Period } from '@/services/supervisor/periods';
 
 /** How soon after midnight "Today" moves on. */
 const CLOCK_MS = 30_000;

@@ -1,6 +1,7 @@
 import type { TeamChat } from '@schemas/team-chat';
 import { watchTeamChat, watchTeamChats } from '@/api-client/team-chats';
 import { openLiveList, type ListState, type LiveList } from '../live/live-list';
+import { asList } from '../live/sources';
 import type { Account } from '../session/account';
 import { messageCacheName } from './message-window';
 
@@ -32,7 +33,7 @@ export function openTeamChat(account: Account, chatId: string): LiveList<TeamCha
     pageSize: 1,
     watch: (_count, observer) =>
       watchTeamChat(account.backend, chatId, {
-        next: (chat) => observer.next(chat ? [chat] : []),
+        ...asList(observer),
         error(error) {
           if (error.reason === 'forbidden') forgetMessages(account, chatId);
           observer.error(error);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emailSchema, nameSchema, phoneSchema, type Customer } from '@schemas/customer';
+import { emailSchema, customerNameSchema, phoneSchema, type Customer } from '@schemas/customer';
 import type { Account } from '../session/account';
 
 export type ContactList = 'phones' | 'emails';
@@ -16,7 +16,7 @@ export function formSchema(customer: Customer | null): z.ZodType<CardForm, CardF
           .refine((typed) => typed === '' || contact.safeParse(typed).success),
       }),
     );
-  const name = customer?.name === '' ? nameSchema : nameSchema.min(1);
+  const name = customer?.name === '' ? customerNameSchema : customerNameSchema.min(1);
   return z.object({ name, phones: rows(phoneSchema), emails: rows(emailSchema) });
 }
 

@@ -5,9 +5,9 @@ import { watchConversation } from '@/api-client/conversations';
 import { watchCustomerCalls } from '@/api-client/customer-calls';
 import { watchCustomer, watchCustomerOf } from '@/api-client/customers';
 import { openLiveList, type LiveList, type LiveListOptions } from '../live/live-list';
+import { asList } from '../live/sources';
 import type { Account } from '../session/account';
 import { createRecentCopies } from './recent-copies';
-import { asList } from './sources';
 
 const CALLS_PAGE = 20;
 

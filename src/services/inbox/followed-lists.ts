@@ -3,9 +3,9 @@ import type { Preferences } from '@schemas/device';
 import { conversationSets, watchConversations, watchTakeOvers } from '@/api-client/conversations';
 import { watchPreferences } from '@/api-client/preferences';
 import { openLiveList, type LiveList, type LiveListOptions } from '../live/live-list';
+import { asList } from '../live/sources';
 import type { Account } from '../session/account';
 import { FOLLOWED } from './news';
-import { asList } from './sources';
 
 /** What the phone follows for as long as the user is signed in. */
 export interface FollowedLists {

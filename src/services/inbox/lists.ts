@@ -7,8 +7,8 @@ import {
 } from '@/api-client/conversations';
 import { watchCustomersByToken } from '@/api-client/customers';
 import { openLiveList, type LiveList } from '../live/live-list';
+import { watchTogether } from '../live/sources';
 import type { Account } from '../session/account';
-import { watchTogether } from './sources';
 
 const PAGE = 25;
 

@@ -10,7 +10,7 @@ import { parseMail, type Mail, type Mailbox } from './parse-mail';
 import { maxReplyBytes } from './size';
 
 // A message must fit the 512 KB of a trigger's event.
-const MAX_TEXT_LENGTH = 50_000;
+const LONGEST_MAIL_TEXT = 50_000;
 const MAX_FILES = 50;
 const MAX_SUBJECT_LENGTH = 500;
 
@@ -27,7 +27,7 @@ function customerOf({ from, replyTo }: Mail, ownAddress: string | undefined): Ma
   return customer.address === ownAddress ? null : customer;
 }
 
-function abridged(text: string, length = MAX_TEXT_LENGTH): string {
+function abridged(text: string, length = LONGEST_MAIL_TEXT): string {
   return text.length <= length ? text : `${cutText(text, length)}…`;
 }
 
@@ -36,7 +36,7 @@ function fitted(
   { text, quotedHistory, files }: Mail,
   raw: Buffer,
 ): Pick<Mail, 'text' | 'quotedHistory' | 'files'> {
-  const fits = (part: string): boolean => part.length <= MAX_TEXT_LENGTH;
+  const fits = (part: string): boolean => part.length <= LONGEST_MAIL_TEXT;
   if (fits(text) && fits(quotedHistory) && files.length <= MAX_FILES)
     return { text, quotedHistory, files };
   const whole = { name: 'whole-mail.eml', mimeType: 'message/rfc822', bytes: raw };

@@ -8,7 +8,7 @@ import type { ChannelParts } from '../parts';
 import { botApi, dialMax, type BotApi } from './api';
 import { splitText } from './split-text';
 
-const MAX_TEXT_LENGTH = 4000;
+const LONGEST_BOT_TEXT = 4000;
 /** MAX takes two messages a second in one chat. */
 const GAP_MS = 520;
 
@@ -39,7 +39,7 @@ export const sendToMax: Sender = (
   lease,
 ) => {
   // A file must be its message's only attachment. The first goes with the end of the text.
-  const texts = splitText(message.text, MAX_TEXT_LENGTH);
+  const texts = splitText(message.text, LONGEST_BOT_TEXT);
   const caption = message.attachments.length > 0 ? texts.pop() : undefined;
   const parts: { text?: string; file?: Attachment; attachment?: object }[] = [
     ...texts.map((text) => ({ text })),
