@@ -74,7 +74,7 @@ describe('statistics', () => {
 
   it('list each call behind a figure once, also when a page ends among calls of one instant', async () => {
     const startedAt = day(6).from;
-    const missed = await storeCalls(anna, Array(70).fill({ startedAt, result: 'declined' }));
+    const missed = await storeCalls(anna, Array(100).fill({ startedAt, result: 'declined' }));
     await storeCalls(anna, [{ startedAt }]);
     const page = (after) =>
       act(vera, 'supervisor.calls', { ...day(6), agentId: anna.id, outcomes: ['missed'], after });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emailSchema, customerNameSchema, phoneSchema, type Customer } from '@schemas/customer';
+import { customerNameSchema, emailSchema, phoneSchema, type Customer } from '@schemas/customer';
 import type { Account } from '../session/account';
 
 export type ContactList = 'phones' | 'emails';

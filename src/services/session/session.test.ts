@@ -64,6 +64,13 @@ describe('the session', () => {
     }
   });
 
+  it('signs in although the settings cannot be saved', async () => {
+    const app = await start();
+    vi.spyOn(app.phone.settings, 'change').mockRejectedValue(new Error('disk is full'));
+    await app.session.signIn('anna', 'password');
+    expect(app.state().phase).toBe('signed-in');
+  });
+
   it('keeps everything when the server merely cannot be asked', async () => {
     await startAsAnna();
     fetchStanding.mockRejectedValue(new Error('offline'));
