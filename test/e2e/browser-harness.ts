@@ -16,9 +16,12 @@ const lineOf = (extension) => ({
   owner: { companyId: 'contract', extension },
 });
 
+const isOurRegistration = (text) =>
+  text.includes(`From: <sip:${OURS}@`) && /CSeq: \d+ REGISTER/.test(text);
+
 /** The dev PBX on a port of its own, with a tap on the connection of the engine under test. */
 async function tappedPbx() {
-  const seen = { registrations: 0, refusals: 0, notices: [] };
+  const seen = { registrations: 0, refusals: 0, expiry: 0, notices: [] };
   const silenced = new Set();
   let enginesSocket;
   const core = createPbx({
@@ -32,7 +35,7 @@ async function tappedPbx() {
       close: () => socket.terminate(),
       send(text) {
         if (silenced.has(socket)) return;
-        if (text.includes(`From: <sip:${OURS}@`) && /CSeq: \d+ REGISTER/.test(text)) {
+        if (isOurRegistration(text)) {
           enginesSocket = socket;
           if (text.startsWith('SIP/2.0 200')) seen.registrations += 1;
           if (text.startsWith('SIP/2.0 403')) seen.refusals += 1;
@@ -40,7 +43,12 @@ async function tappedPbx() {
         socket.send(text);
       },
     });
-    socket.on('message', (data) => silenced.has(socket) || connection.receive(String(data)));
+    socket.on('message', (data) => {
+      if (silenced.has(socket)) return;
+      const text = String(data);
+      if (isOurRegistration(text)) seen.expiry = Number(/^Expires: (\d+)/m.exec(text)?.[1]);
+      connection.receive(text);
+    });
     socket.on('close', () => silenced.has(socket) || connection.closed());
   });
   await once(server, 'listening');
@@ -50,6 +58,7 @@ async function tappedPbx() {
     start: async () => core.exchange(DOMAIN).setRunning(true),
     silenceConnection: async () => void silenced.add(enginesSocket),
     registrations: async () => seen.registrations,
+    requestedExpiry: async () => seen.expiry,
     refusals: async () => seen.refusals,
     notices: async () => seen.notices,
   };

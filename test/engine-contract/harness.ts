@@ -42,6 +42,8 @@ export interface Pbx {
   silenceConnection(): Promise<void>;
   /** How many REGISTER requests of the engine's account it has accepted, renewals included. */
   registrations(): Promise<number>;
+  /** The seconds that the latest REGISTER request of the engine's account asked for. */
+  requestedExpiry(): Promise<number>;
   /** How many requests carried a wrong password. */
   refusals(): Promise<number>;
   notices(): Promise<PbxNotice[]>;
@@ -58,17 +60,8 @@ export interface Harness extends Ear {
   farEnd(): Promise<FarEnd>;
 }
 
-export type Capability =
-  /** The PBX posts notices, and keeps an INVITE for a phone that registers later. */
-  | 'parking'
-  /** `Pbx.silenceConnection` works. */
-  | 'silent-loss'
-  /** A far end follows a REFER. */
-  | 'transfer';
-
-/** A runner makes one test of each case, and skips it if its harness lacks what it `needs`. */
+/** A runner makes one test of each case. */
 export interface ContractCase<H extends Harness = Harness> {
   title: string;
-  needs?: Capability;
   run(harness: H): Promise<void>;
 }

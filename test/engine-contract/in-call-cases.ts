@@ -66,7 +66,6 @@ export const IN_CALL_CASES: ContractCase[] = [
   },
   {
     title: 'a failed transfer keeps the call, and a good one joins the other two',
-    needs: 'transfer',
     async run(harness) {
       const { phone, farEnd, id } = await conversation(harness);
       const colleague = await harness.farEnd();

@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import type { ContractCase } from './harness';
 import { Phone, reaches } from './phone';
+import { retryWaits } from './retry-waits';
 import { pair } from './steps';
 import { until } from './until';
 
 const NEVER = 3_600_000;
+const TIMER_ROUNDING_MS = 2;
 
 export const LINE_CASES: ContractCase[] = [
   {
@@ -46,17 +48,20 @@ export const LINE_CASES: ContractCase[] = [
     },
   },
   {
-    title: 'the line keeps retrying through an outage of the PBX, and then rings',
+    title: 'the line backs off through an outage of the PBX, then registers for 300 s and rings',
     async run(harness) {
-      const phone = await Phone.registered(harness);
-      await harness.pbx.stop();
-      const failures = (): unknown[] =>
-        phone.eventsOf('line').filter(({ line }) => line.registrationState === 'failed');
-      await until('three failed attempts', () => failures().length >= 3);
+      const phone = await Phone.registered(harness, { backoffMs: [200, 400, 800] });
+      const stepsMs = [200, 400, 800, 800];
+      const waitsMs = await retryWaits(harness.engine, stepsMs.length, () => harness.pbx.stop());
+      assert.ok(
+        stepsMs.every((stepMs, index) => (waitsMs[index] ?? 0) >= stepMs - TIMER_ROUNDING_MS),
+        `The line waited ${waitsMs.map(Math.round).join(', ')} ms`,
+      );
       await phone.line('failed', 'unreachable');
 
       await harness.pbx.start();
       await phone.line('registered');
+      assert.equal(await harness.pbx.requestedExpiry(), 300);
       await phone.rungBy(await harness.farEnd());
     },
   },
@@ -75,7 +80,6 @@ export const LINE_CASES: ContractCase[] = [
   },
   {
     title: 'an idle line finds a silently dead connection by itself, and then rings',
-    needs: 'silent-loss',
     async run(harness) {
       const { phone, farEnd } = await pair(harness, { probeAfterMs: 1000, probeTimeoutMs: 1500 });
       const reports = phone.eventsOf('line').length;
@@ -87,7 +91,6 @@ export const LINE_CASES: ContractCase[] = [
   },
   {
     title: 'returning to the foreground finds a silently dead connection',
-    needs: 'silent-loss',
     async run(harness) {
       const { pbx } = harness;
       const phone = await Phone.registered(harness, { probeAfterMs: NEVER, probeTimeoutMs: 500 });

@@ -21,7 +21,6 @@ function assertOnlyCall(phone: Phone, callId: string): void {
 export const PUSH_CASES: ContractCase[] = [
   {
     title: 'an answer given before the INVITE connects the call when it comes',
-    needs: 'parking',
     async run(harness) {
       const { phone, farEnd, id } = await pushedCall(harness);
       phone.answer(id);
@@ -35,7 +34,6 @@ export const PUSH_CASES: ContractCase[] = [
   },
   {
     title: 'a pushed call stops ringing when the caller hangs up, and a late push rings nothing',
-    needs: 'parking',
     async run(harness) {
       const { phone, farEnd, id } = await pushedCall(harness);
       phone.start();
@@ -51,7 +49,6 @@ export const PUSH_CASES: ContractCase[] = [
   },
   {
     title: 'the late INVITE of a declined call is declined too',
-    needs: 'parking',
     async run(harness) {
       const { phone, farEnd, id } = await pushedCall(harness);
       phone.hangUp(id);

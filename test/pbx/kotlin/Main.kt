@@ -1,6 +1,7 @@
 package lab
 
 import app.offhook.telephony.engine.SipEngine
+import app.offhook.telephony.engine.enumOf
 import app.offhook.telephony.engine.execute
 import app.offhook.telephony.engine.toMap
 import com.google.gson.GsonBuilder
@@ -23,10 +24,12 @@ fun main(arguments: Array<String>) {
     for (line in generateSequence(::readlnOrNull)) {
         val request = json.fromJson(line, Request::class.java)
         val reply = { result: Any? -> send("id" to request.id, "result" to result) }
+        val word = { index: Int -> request.args[index] as String }
         runCatching {
             when (request.name) {
-                "shadeButtons" -> reply(shade.buttons())
-                "pressInShade" -> reply(shade.press(request.args[0] as String))
+                "buttonsOn" -> reply(shade.buttons(enumOf(word(0))))
+                "pressOn" -> reply(shade.press(enumOf(word(0)), enumOf(word(1))))
+                "librarySetting" -> engine.withCore { reply(it.config.getString(word(0), word(1), "unset")) }
                 else -> engine.execute(request.name, request.args, reply)
             }
         }.onFailure { send("id" to request.id, "error" to it.toString()) }

@@ -14,6 +14,11 @@ const EXTENSIONS = [PHONE_EXTENSION, '102', '103', '104'];
 const TLS_PORT = 5061;
 const WEBHOOK = { port: '8080', secret: 'lab-secret' };
 
+const LOG_EXPIRY = `event_route[core:pre-routing] {
+  if (is_method("REGISTER")) xnotice("expiry of $fU: $expires(max)\\n");
+}
+`;
+
 export interface PbxOptions {
   certificate?: 'trusted' | 'wrong-authority' | 'wrong-host';
   /** rtpengine's flags for offers to phones, in place of the example's. */
@@ -75,7 +80,7 @@ export class Kamailio implements Pbx {
     );
     writeFileSync(
       this.file('extensions.cfg'),
-      `event_route[htable:mod-init] {${passwords.join('')}}\n`,
+      `event_route[htable:mod-init] {${passwords.join('')}}\n${LOG_EXPIRY}`,
     );
     copyFileSync(path.join(ROOT, 'docs/examples/kamailio.cfg'), this.file('kamailio.cfg'));
   }
@@ -105,6 +110,12 @@ export class Kamailio implements Pbx {
 
   registrations(): Promise<number> {
     return Promise.resolve(this.registered(PHONE_EXTENSION).length);
+  }
+
+  async requestedExpiry(): Promise<number> {
+    const words = `expiry of ${PHONE_EXTENSION}:`;
+    const { text } = await until('a REGISTER request', () => this.logged(words).at(-1));
+    return Number(text.split(words)[1]);
   }
 
   refusals(): Promise<number> {
