@@ -7,6 +7,7 @@ import { pushToUser } from '../push/push-to-user';
 import { addPbxEvent, addSharedEvent, concernsEveryone } from './facts';
 import { settleLeg, updateShared, usersOf } from './records';
 
+/** A deactivated employee counts too: their last call must end, and callers must not vanish. */
 async function findUserId(
   { db }: Server,
   companyId: string,
@@ -14,8 +15,7 @@ async function findUserId(
 ): Promise<string | undefined> {
   const holders = collection(db, 'users')
     .where('companyId', '==', companyId)
-    .where('extension', '==', extension)
-    .where('active', '==', true);
+    .where('extension', '==', extension);
   return (await holders.limit(1).get()).docs[0]?.id;
 }
 
