@@ -5,7 +5,7 @@ set -euo pipefail
 tools=/opt/offhook-pbx
 packages=(
   # The PBX, the far ends and the network between them
-  kamailio kamailio-tls-modules kamailio-utils-modules kamailio-json-modules rtpengine-daemon
+  kamailio kamailio-{tls,utils,extra}-modules rtpengine-daemon
   linphone-cli baresip-core sip-tester iproute2 nftables tcpdump openssl sox
   # liblinphone, and what generates and compiles its Java binding
   liblinphone-dev libbellesip-dev libbctoolbox-dev libmediastreamer-dev libortp-dev
