@@ -19,7 +19,7 @@ const accents = ['primary', 'danger', 'warning', 'info'];
 describe.each(Object.entries(palettes))('the %s theme', (_name, colors) => {
   it('keeps all text at 4.5:1 on the plain grounds', () => {
     for (const tone of ['text', 'strong', 'muted', ...accents]) {
-      for (const ground of ['page', 'card', 'input', 'mutedFill']) {
+      for (const ground of ['page', 'card', 'input', 'mutedFill', 'track', 'raised']) {
         expect(contrast(colors[tone], colors[ground]), `${tone} on ${ground}`).toBeGreaterThan(4.5);
       }
     }

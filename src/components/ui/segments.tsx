@@ -54,7 +54,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: 10,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.mutedFill,
+    backgroundColor: colors.track,
   },
   target: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH, padding: 3 },
   segment: {
@@ -64,5 +64,5 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.xs,
     borderRadius: radius.lg,
   },
-  chosen: { backgroundColor: colors.card, boxShadow: shadow.sm },
+  chosen: { backgroundColor: colors.raised, boxShadow: shadow.sm },
 }));

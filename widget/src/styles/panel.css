@@ -8,7 +8,11 @@
   color-scheme: light dark;
   direction: ltr;
   font:
-    16px/22px system-ui,
+    16px/22px -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
+    system-ui,
     sans-serif;
 }
 
