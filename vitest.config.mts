@@ -3,7 +3,10 @@ import { defineConfig } from 'vitest/config';
 
 const onEmulators = {
   globalSetup: 'test/support/server-setup.ts',
+  // The files share one emulator, with one queue of triggers and sweeps over every company.
+  fileParallelism: false,
   testTimeout: 90_000,
+  sequence: { groupOrder: 1 },
   hookTimeout: 90_000,
   expect: { poll: { timeout: 30_000 } },
 };
@@ -33,7 +36,7 @@ export default defineConfig({
       {
         extends: true,
         // It judges the queries of the other projects, so it runs after them.
-        test: { name: 'indexes', include: ['test/indexes.test.ts'], sequence: { groupOrder: 1 } },
+        test: { name: 'indexes', include: ['test/indexes.test.ts'], sequence: { groupOrder: 2 } },
       },
       {
         extends: true,

@@ -1,4 +1,4 @@
-import { copyFile, writeFile } from 'node:fs/promises';
+import { copyFile, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { context as bundler } from 'esbuild';
 import { DEMO_PROJECT, HOST } from './addresses';
@@ -19,6 +19,8 @@ async function bundleFunctions({ stateDir, pages, onStop }: StackContext): Promi
   await build.rebuild();
   if (pages === 'live') await build.watch();
   await copyFile(path.join(ROOT, 'functions/package.json'), path.join(folder, 'package.json'));
+  // Where the functions need another version of a package than the app does, it lies here.
+  await symlink(path.join(ROOT, 'functions/node_modules'), path.join(folder, 'node_modules'));
 }
 
 export async function startEmulators(context: StackContext): Promise<void> {

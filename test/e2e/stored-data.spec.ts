@@ -1,6 +1,8 @@
 import { loginToEmail } from '@schemas/login';
 import { PASSWORD as password } from '../../dev/seed/company';
 import { readSample } from '../stored-data/sample';
+import { newcomer } from '../support/accounts';
+import { clientOf } from '../support/client';
 import { testServer } from '../support/company';
 import { chatSteps } from './chat-steps';
 import { openDashboard } from './dashboard';
@@ -47,6 +49,10 @@ test('Firestore of format 1 opens in the app and the dashboard', async ({ openPh
   await expectTheDay(page);
   const dashboard = await openDashboard(await newPage(), accountOf('admin'));
   await expect(dashboard.locator('tbody tr')).toHaveText([/Anna Orlova.*101/, /Boris Lanin.*102/]);
+  const { administer } = await clientOf(accountOf('admin'));
+  await expect(administer('employee.create', newcomer('olga', '101'))).rejects.toMatchObject({
+    reason: 'in-use',
+  });
 });
 
 test('a phone’s storage of format 1 opens with no server, and what waited in it is sent', async ({

@@ -85,15 +85,17 @@ test('the log, the dialer and a call from ring to end', async ({
   await capture(page, 'calls-waiting');
   await Promise.all([desk.hangUp(), outside.hangUp()]);
 
-  await page
-    .getByRole('button', { name: /^Maria Ivanova, / })
-    .first()
-    .click();
-  await outside.reaches({ state: 'ringing' });
-  await outside.hangUp(486);
-  await see('calls:ended.busy');
-  // This screen leaves by itself, so there is time for one width only.
-  await capture(page, 'calls-ended', [390]);
+  // This screen leaves by itself, so each width gets a call of its own.
+  for (const width of [320, 390]) {
+    await page
+      .getByRole('button', { name: /^Maria Ivanova, / })
+      .first()
+      .click();
+    await outside.reaches({ state: 'ringing' });
+    await outside.hangUp(486);
+    await see('calls:ended.busy');
+    await capture(page, 'calls-ended', [width]);
+  }
 });
 
 test('an empty log, a paused line, a line that is down and no microphone', async ({

@@ -15,7 +15,7 @@ test('the website chat', async ({ newPage }) => {
   const photo = await page.getByRole('img').screenshot();
   await page.locator('.launcher').click();
   await expect(button(page, /^(Attach files|Прикрепить файлы)$/)).toBeVisible();
-  await capture(page, 'widget-welcome', [320]);
+  await capture(page, 'widget-welcome');
 
   const attach = (name, buffer) =>
     page.locator('[type=file]').setInputFiles({ name, mimeType: 'image/png', buffer });
@@ -32,10 +32,10 @@ test('the website chat', async ({ newPage }) => {
     ],
   });
   await page.locator('.more').nth(1).click();
-  await capture(page, 'widget-menu', [320]);
+  await capture(page, 'widget-menu');
   await button(page, '👍').click();
   await expect(button(page, '👍 1')).toBeVisible();
-  await capture(page, 'widget', [390, 1280]);
+  await capture(page, 'widget', [320, 390, 1280]);
 
   await page.route('**/webChat?*', (route) =>
     route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } }),
@@ -45,7 +45,7 @@ test('the website chat', async ({ newPage }) => {
   await attach('Планировка столовой с размерами и розетками.png', photo);
   await expect(page.locator('.failed')).toBeVisible();
   await expect(page.getByRole('status')).toBeVisible();
-  await capture(page, 'widget-failed', [320]);
+  await capture(page, 'widget-failed');
 });
 
 test('channel set-up in the dashboard', async ({ newPage, company, locale }) => {
@@ -55,7 +55,7 @@ test('channel set-up in the dashboard', async ({ newPage, company, locale }) => 
   const press = (channel, name) => card(channel).getByRole('button', { name, exact: true }).click();
   const dialog = page.getByRole('dialog');
   await expect(card('web')).toBeVisible();
-  await capture(page, 'dashboard-channels-new', [1280]);
+  await capture(page, 'dashboard-channels-new', [320, 390, 1280]);
 
   const { email } = words;
   const forms = {
@@ -73,16 +73,16 @@ test('channel set-up in the dashboard', async ({ newPage, company, locale }) => 
   for (const [channel, values] of Object.entries(forms)) {
     await press(channel, words.setUp);
     await fill(dialog, values);
-    if (channel === 'email') await capture(page, 'dashboard-channels-email', [1280]);
+    if (channel === 'email') await capture(page, 'dashboard-channels-email', [320, 390, 1280]);
     await press(channel, words.save);
     await expect(card(channel).getByText(words.lastMessage)).toBeVisible();
   }
   await page.getByRole('heading', { level: 1 }).scrollIntoViewIfNeeded();
-  await capture(page, 'dashboard-channels', [390, 1280]);
+  await capture(page, 'dashboard-channels', [320, 390, 1280]);
 
   await press('email', email.createSecret);
   await press('email', words.test);
   await expect(card('email').getByText(words.problems.encryption)).toBeVisible();
   await expect(page.getByText(email.secretOnce)).toBeVisible();
-  await capture(page, 'dashboard-channels-error', [1280]);
+  await capture(page, 'dashboard-channels-error', [320, 390, 1280]);
 });

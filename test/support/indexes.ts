@@ -18,7 +18,7 @@ async function neededIndexes() {
   const project = `projects/${DEMO_PROJECT.projectId}`;
   const usage = `${project}:indexUsage?database=${project}/databases/(default)`;
   const response = await fetch(`${urlOf(testPorts().firestore)}/emulator/v1/${usage}`);
-  const { reports } = await response.json();
+  const { reports = [] } = await response.json();
   return reports
     .map(({ index }) => ({
       collectionGroup: index.name.split('/').at(-3),
