@@ -60,7 +60,12 @@ export function HomeTabs(): ReactElement {
         tabBarHideOnKeyboard: true,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { ...typography.caption, fontWeight: fontWeight.medium },
-        tabBarBadgeStyle: { backgroundColor: fills.danger, color: colors.onFill, fontSize: 11 },
+        tabBarBadgeStyle: {
+          backgroundColor: fills.danger,
+          color: colors.onFill,
+          fontSize: 11,
+          end: -space.sm,
+        },
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingTop: space.xs },
       }}
     >

@@ -29,6 +29,15 @@ it.each([
   expect(moments.map(words.recent)).toEqual(recent);
 });
 
+it('dates a message that was written on another day than it arrived', () => {
+  const { timeUnder } = dateWords('en', createI18n('en').t);
+  const [today, yesterday] = moments;
+  expect([timeUnder(today, today), timeUnder(today, yesterday)]).toEqual([
+    '12:01 AM',
+    'Mar 9, 11:59 PM',
+  ]);
+});
+
 it('writes a duration as a clock does', () => {
   expect([-1, 7.9, 750, 3723].map(formatDuration)).toEqual(['0:00', '0:07', '12:30', '1:02:03']);
 });

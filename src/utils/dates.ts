@@ -13,6 +13,8 @@ export interface DateWords {
   date: (at: number) => string;
   /** Jan 8, 2:05 PM */
   dateAndTime: (at: number) => string;
+  /** The time, with its date if that is not the day that it is listed under. */
+  timeUnder: (day: number, at: number) => string;
   /** Today, Yesterday, or Friday, January 8: for the heading of a day. */
   day: (at: number) => string;
   /** The time if today, otherwise Yesterday or the date: for the corner of a row. */
@@ -25,10 +27,12 @@ export function dateWords(language: string, t: TFunction): DateWords {
   const time = (at: number): string => format(at, 'p', options);
   const date = (at: number): string =>
     format(at, t(isThisYear(at) ? 'dates.short' : 'dates.shortWithYear'), options);
+  const dateAndTime = (at: number): string => `${date(at)}, ${time(at)}`;
   return {
     time,
     date,
-    dateAndTime: (at) => `${date(at)}, ${time(at)}`,
+    dateAndTime,
+    timeUnder: (day, at) => (differenceInCalendarDays(day, at) === 0 ? time : dateAndTime)(at),
     day: (at) =>
       [t('dates.today'), t('dates.yesterday')][daysAgo(at)] ??
       format(at, t(isThisYear(at) ? 'dates.long' : 'dates.longWithYear'), options),

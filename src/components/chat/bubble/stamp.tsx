@@ -45,7 +45,7 @@ export function Stamp({ message }: { message: ShownMessage }): ReactElement {
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={() => openMenu(message)}
       >
-        {useDates().time(message.writtenAt ?? message.sentAt)}
+        {useDates().timeUnder(message.sentAt, message.writtenAt ?? message.sentAt)}
       </Text>
       {own && (readBy || !sent) && <StateMark state={read ? 'read' : message.sendState} />}
     </View>
