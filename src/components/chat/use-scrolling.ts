@@ -14,7 +14,7 @@ interface Scrolling {
   /** The message that was just jumped to. */
   flashedId: string | undefined;
   awayFromEnd: boolean;
-  /** Takes the distance from the end, and answers whether that is near. */
+  /** Takes the distance from the end, and answers whether the list is about to reach it. */
   noteOffset: (offset: number) => boolean;
 }
 
@@ -31,6 +31,7 @@ export function useScrolling(
   const retry = useRef<ReturnType<typeof setTimeout>>(undefined);
   /** Once the user has gone somewhere, the unread marker no longer pulls them. */
   const moved = useRef(false);
+  const last = useRef({ anchor, offset: 0 });
   /** The stretch of history in which the user has scrolled away from the end. */
   const [awayIn, setAwayIn] = useState<typeof anchor | false>(false);
   const [faded, setFaded] = useState<WindowState['focus']>(null);
@@ -74,7 +75,10 @@ export function useScrolling(
       const away = offset > NEAR_END;
       if (away) moved.current = true;
       setAwayIn(away && anchor);
-      return !away;
+      // A jump starts at the end. Newer rows loaded on its way would push its target out of view.
+      const towardsEnd = last.current.anchor === anchor && offset < last.current.offset;
+      last.current = { anchor, offset };
+      return towardsEnd && !away;
     },
     // Rows differ in height, so one that is not drawn yet is approached by estimate.
     onScrollToIndexFailed({ index, averageItemLength }) {
