@@ -3,7 +3,6 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { I18nextProvider } from 'react-i18next';
-import icon from '../../assets/icon.png';
 import { DashboardContext, type DashboardParts } from './lib/context';
 import { createDashboardI18n } from './lib/i18n';
 import { applyPreferences, savedLanguage } from './lib/preferences';
@@ -29,7 +28,6 @@ export function createDashboard(parts: DashboardParts): void {
 
   createRoot(document.getElementById('root')!).render(
     <StrictMode>
-      <link rel="icon" href={icon} />
       <DashboardContext value={{ ...parts, session }}>
         <I18nextProvider i18n={createDashboardI18n(savedLanguage())}>
           <QueryClientProvider client={queries}>

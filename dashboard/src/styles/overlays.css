@@ -32,6 +32,8 @@ dialog {
     padding-block: var(--space-md);
     border-top: 1px solid var(--divider);
     background: var(--card);
+    /* Also covers the focus ring of a field that scrolls beneath. */
+    box-shadow: 0 3px 0 3px var(--card);
   }
 
   /* A bottom sheet, as in the app. */
