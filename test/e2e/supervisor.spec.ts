@@ -44,6 +44,8 @@ test('acceptance 12: today’s accepted and missed totals match the call log', a
   await outside.call('102', '+74950000004');
   await expect(logged('Incoming')).toHaveCount(1);
   await expect(logged('Missed|Declined')).toHaveCount(2);
+  const offered = testServer().db.collection('callLegs').where('companyId', '==', company.id);
+  await expect.poll(async () => (await offered.get()).size).toBe(4);
   await outside.hangUp();
   const records = collection(testServer().db, 'callRecords').where('companyId', '==', company.id);
   await expect.poll(async () => (await records.get()).size).toBe(4);
