@@ -48,7 +48,9 @@ test('acceptance 12: today’s accepted and missed totals match the call log', a
   await expect.poll(async () => (await offered.get()).size).toBe(4);
   await outside.hangUp();
   const records = collection(testServer().db, 'callRecords').where('companyId', '==', company.id);
-  await expect.poll(async () => (await records.get()).size).toBe(4);
+  // To the PBX a declined call is missed, until the phone's own report arrives.
+  const results = async () => (await records.get()).docs.map((doc) => doc.get('result')).sort();
+  await expect.poll(results).toEqual(['answered', 'declined', 'missed', 'missed']);
 
   await openTab(veras, 'Supervisor');
   for (const name of ['Accepted: 1', 'Missed: 3', 'Answer rate: 25%'])
