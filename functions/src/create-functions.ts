@@ -5,26 +5,18 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { adminActions, employeeActions } from '@schemas/actions';
 import { toModel } from '@schemas/document';
 import type { Message } from '@schemas/message';
-import { accountHandlers, sweepAccounts } from './accounts';
-import { callHandlers, createPbxWebhook } from './calls';
-import {
-  afterClientMessage,
-  channelHandlers,
-  createChannelEndpoints,
-  deliveryHandlers,
-  sweepChannels,
-} from './channels';
-import { afterTeamMessage, chatHandlers } from './chat';
+import { sweepAccounts } from './accounts';
+import { createPbxWebhook } from './calls';
+import { afterClientMessage, createChannelEndpoints, sweepChannels } from './channels';
+import { afterTeamMessage } from './chat';
 import { requireAdmin, requireEmployee } from './core/callers';
 import { serveActions } from './core/serve-actions';
 import { createServer, type ServerParts } from './core/server';
 import { settleAll } from './core/settle-all';
-import { inboxHandlers, sweepInbox } from './inbox';
-import { mediaHandlers } from './media/handlers';
+import { adminHandlers, employeeHandlers } from './handlers';
+import { sweepInbox } from './inbox';
 import { sweepUploads } from './media/open-uploads';
-import { sessionHandlers } from './session/handlers';
 import { createStandingFunction } from './session/standing';
-import { supervisorHandlers } from './supervisor';
 
 type FunctionName =
   | 'employee'
@@ -48,19 +40,8 @@ export function createFunctions({
 
   return {
     // The app's actions share one function, so a rare action finds a warm instance too.
-    employee: serveActions(server, requireEmployee, employeeActions, {
-      ...sessionHandlers,
-      ...callHandlers,
-      ...chatHandlers,
-      ...mediaHandlers,
-      ...inboxHandlers,
-      ...deliveryHandlers,
-      ...supervisorHandlers,
-    }),
-    admin: serveActions(server, requireAdmin, adminActions, {
-      ...accountHandlers,
-      ...channelHandlers,
-    }),
+    employee: serveActions(server, requireEmployee, employeeActions, employeeHandlers),
+    admin: serveActions(server, requireAdmin, adminActions, adminHandlers),
     standing: createStandingFunction(server),
     pbxWebhook: createPbxWebhook(server),
     ...createChannelEndpoints(server),

@@ -1,11 +1,5 @@
-import { testServer } from '../support/company';
-import {
-  closeAs,
-  conversationOf,
-  customerSays,
-  storeCalls,
-  storedConversation,
-} from '../support/inbox';
+import { closeAs, conversationOf, customerSays, storeCalls } from '../support/inbox';
+import { stored } from '../support/stored';
 import { button, expect, openTab, test } from './fixtures';
 import { composer, conversationRows, holdAction, scrollUntil, shown } from './inbox-pages';
 
@@ -43,7 +37,7 @@ test('acceptance 7: of two agents who take an e-mail, the second sees "Already t
   await button(annas, 'Back').click();
   await expect(annas.getByRole('tab', { name: 'Clients', exact: true })).toBeVisible();
   await expect
-    .poll(() => storedConversation(conversationId))
+    .poll(() => stored('clientConversations', conversationId))
     .toMatchObject({ assigneeId: anna.id, unread: 0 });
 });
 
@@ -135,8 +129,9 @@ test('acceptance 9: MAX and Unattended list only unattended MAX conversations', 
   await test.step('the queue can be muted', async () => {
     await button(page, 'Profile').click();
     await page.getByRole('switch', { name: 'Mute unattended conversations' }).click();
-    const stored = testServer().db.doc(`preferences/${anna.id}`);
-    await expect.poll(async () => (await stored.get()).get('muteUnattended')).toBe(true);
+    await expect
+      .poll(async () => (await stored('preferences', anna.id))?.muteUnattended)
+      .toBe(true);
     await expect(page.getByRole('switch')).toBeChecked();
   });
 });
@@ -190,7 +185,7 @@ test('a card gathers one person’s channels and calls into one history', async 
   }
 
   await test.step('messages behind more than a page of calls are still reached', async () => {
-    const { customerId } = await storedConversation(conversationId);
+    const { customerId } = await stored('clientConversations', conversationId);
     await storeCalls(boris, Array(25).fill({ customerId, direction: 'out' }));
     await expect(shown(page, 'Outgoing call')).toBeVisible();
     await page.getByRole('log').hover();

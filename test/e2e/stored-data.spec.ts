@@ -1,9 +1,9 @@
 import { loginToEmail } from '@schemas/login';
 import { PASSWORD as password } from '../../dev/seed/company';
 import { readSample } from '../stored-data/sample';
-import { newcomer } from '../support/accounts';
 import { clientOf } from '../support/client';
 import { testServer } from '../support/company';
+import { newcomer } from '../support/employees';
 import { chatSteps } from './chat-steps';
 import { openDashboard } from './dashboard';
 import { button, cutOffServer, expect, openTab, signIn, test } from './fixtures';

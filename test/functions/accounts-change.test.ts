@@ -2,9 +2,11 @@ import { rootCertificates } from 'node:tls';
 import { describe, expect, it } from 'vitest';
 import { accountActions } from '@schemas/actions/accounts';
 import { matchesSecretHash } from '../../functions/src/core/secrets';
-import { documentsHolding, editOf, inProcess, newcomer, stored } from '../support/accounts';
+import { act } from '../support/actions';
 import { clientOf } from '../support/client';
 import { newCompany, testServer } from '../support/company';
+import { editOf, newcomer } from '../support/employees';
+import { documentsHolding, stored } from '../support/stored';
 
 /** Each reports to the one before; `side` is on the team of `middle` too. */
 const LADDER = {
@@ -28,9 +30,9 @@ describe('editing an employee', () => {
     const { admin, employees } = await newCompany();
     const { anna } = employees;
     const edit = async (changes) => {
-      await inProcess(admin)('employee.update', editOf(anna, changes));
-      const secret = await stored(`sipAccounts/${anna.id}`);
-      return [(await stored(`users/${anna.id}`)).lineRevision, secret?.username, secret?.password];
+      await act(admin, 'employee.update', editOf(anna, changes));
+      const secret = await stored('sipAccounts', anna.id);
+      return [(await stored('users', anna.id)).lineRevision, secret?.username, secret?.password];
     };
     expect(await edit({ displayName: 'Anna Petrova' })).toEqual([1, '101', anna.sipPassword]);
     expect(await edit({ sipUser: 'anna' })).toEqual([2, 'anna', anna.sipPassword]);
@@ -120,15 +122,15 @@ describe('PBX settings', () => {
     await administer('pbx.save', pbx);
     await administer('pbx.save', pbx);
     for (const { id } of Object.values(employees))
-      expect((await stored(`users/${id}`)).lineRevision).toBe(2);
+      expect((await stored('users', id)).lineRevision).toBe(2);
     const line = await (await clientOf(employees.anna)).perform('session.sipAccount');
     expect(line).toMatchObject({ server: pbx.server, domain: pbx.server, port: 5061 });
   });
 
   it('keep only a hash of the webhook secret', async () => {
     const { id, admin } = await newCompany({});
-    const { secret } = await inProcess(admin)('pbx.issueSecret');
-    expect(matchesSecretHash(secret, (await stored(`companies/${id}`)).pbxSecretHash)).toBe(true);
+    const { secret } = await act(admin, 'pbx.issueSecret');
+    expect(matchesSecretHash(secret, (await stored('companies', id)).pbxSecretHash)).toBe(true);
     expect(await documentsHolding(secret)).toEqual([]);
   });
 });
@@ -152,13 +154,13 @@ it("lists each employee's latest line report", async () => {
       .db.doc(`devices/${userId}_${phone}`)
       .set({ ...report, pushToken: 'token' });
   }
-  const lines = (await inProcess(admin)('employee.list')).flatMap(({ line }) => line ?? []);
+  const lines = (await act(admin, 'employee.list')).flatMap(({ line }) => line ?? []);
   expect(lines).toEqual([{ registrationState: 'failed', lastError: 'certificate', reportedAt: 3 }]);
 });
 
 it('pages the audit log, newest first, with who changed what', async () => {
   const { admin, employees } = await newCompany();
-  const administer = inProcess(admin);
+  const administer = act.bind(null, admin);
   for (const importId of ['2', '3']) {
     const people = Array.from({ length: 27 }, (_, n) =>
       newcomer(`p${importId}${n}`, `${importId}${n}`),
@@ -190,8 +192,8 @@ it('pages the audit log, newest first, with who changed what', async () => {
 it("refuses another company's id in every field that takes one", async () => {
   const [ours, theirs] = await Promise.all([newCompany(), newCompany()]);
   const { administer } = await clientOf(ours.admin);
-  await inProcess(theirs.admin)('pbx.issueSecret');
-  const { entries } = await inProcess(theirs.admin)('audit.list', { after: null });
+  await act(theirs.admin, 'pbx.issueSecret');
+  const { entries } = await act(theirs.admin, 'audit.list', { after: null });
   const supervisorId = theirs.employees.vera.id;
   const foreign = {
     userId: theirs.employees.egor.id,

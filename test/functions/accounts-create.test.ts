@@ -3,15 +3,17 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 import { MAX_ADMINS, MAX_EMPLOYEES } from '@schemas/company';
 import { loginToEmail } from '@schemas/login';
 import { sweepAccounts } from '../../functions/src/accounts';
-import { authUserOf, documentsHolding, editOf, inProcess, newcomer } from '../support/accounts';
+import { act } from '../support/actions';
 import { clientOf, newClient } from '../support/client';
 import { newCompany, testServer } from '../support/company';
+import { authUserOf, editOf, newcomer } from '../support/employees';
+import { documentsHolding } from '../support/stored';
 
 // For actions that run in this process.
 vi.mock('@schemas/company', () => ({ MAX_EMPLOYEES: 12, MAX_ADMINS: 2 }));
 afterEach(() => vi.restoreAllMocks());
 
-const refusal = (reason: string, field?: string) => ({
+const refusedAs = (reason: string, field?: string) => ({
   details: field ? { reason, field } : { reason },
 });
 const rowsOf = (...people) =>
@@ -52,8 +54,8 @@ describe('creating an employee', () => {
         'supervisorId',
       ],
     ] as const) {
-      await expect(inProcess(admin)('employee.create', input)).rejects.toMatchObject(
-        refusal(reason, field),
+      await expect(act(admin, 'employee.create', input)).rejects.toMatchObject(
+        refusedAs(reason, field),
       );
     }
     expect(await authUserOf(`olga@${id}`)).toBeUndefined();
@@ -66,14 +68,14 @@ describe('creating an employee', () => {
     ['extension', (n) => newcomer(`olga${n}`, '200')],
     ['sipUser', (n) => newcomer(`olga${n}`, `20${n}`, { sipUser: 'u', sipPassword: 'x' })],
   ])('lets one of several simultaneous requests have the same %s', async (field, inputOf) => {
-    const administer = inProcess((await newCompany({})).admin);
+    const administer = act.bind(null, (await newCompany({})).admin);
     const answers = await Promise.all(
       [1, 2, 3].map((n) => administer('employee.create', inputOf(n)).catch((error) => error)),
     );
     const winner = answers.find(({ password }) => password);
     expect(answers.filter((answer) => answer !== winner)).toMatchObject([
-      refusal('in-use', field),
-      refusal('in-use', field),
+      refusedAs('in-use', field),
+      refusedAs('in-use', field),
     ]);
     expect(await administer('employee.list')).toMatchObject([{ id: winner.id }]);
     expect((await clientOf(winner)).backend.auth.currentUser.uid).toBe(winner.id);
@@ -85,7 +87,7 @@ describe('creating an employee', () => {
     const email = loginToEmail(`olga@${id}`);
     const { user } = await createUserWithEmailAndPassword(squatter.backend.auth, email, 'squatter');
 
-    const made = await inProcess(admin)('employee.create', newcomer('olga', '200'));
+    const made = await act(admin, 'employee.create', newcomer('olga', '200'));
     expect(made.id).not.toBe(user.uid);
     await expect(squatter.perform('session.sipAccount')).rejects.toThrow('forbidden');
     await expect(clientOf({ ...made, password: 'squatter' })).rejects.toThrow(
@@ -97,7 +99,7 @@ describe('creating an employee', () => {
   it('survives what colleagues do to their own Auth users, which a reset then repairs', async () => {
     const { id, admin, employees } = await newCompany();
     const { anna, boris } = employees;
-    const administer = inProcess(admin);
+    const administer = act.bind(null, admin);
     await testServer().auth.updateUser(anna.id, { email: loginToEmail(`olga@${id}`) });
     await deleteUser((await clientOf(boris)).backend.auth.currentUser);
 
@@ -116,7 +118,7 @@ describe('creating an employee', () => {
   it('leaves no half-made account when Firestore fails, even if the clean-up fails too', async () => {
     const { id, admin } = await newCompany({});
     const { db, auth } = testServer();
-    const create = (login) => inProcess(admin)('employee.create', newcomer(login, '200'));
+    const create = (login) => act(admin, 'employee.create', newcomer(login, '200'));
     const transactions = vi.spyOn(db, 'runTransaction').mockRejectedValueOnce(new Error('down'));
     await expect(create('first')).rejects.toThrow('down');
     expect(await authUserOf(`first@${id}`)).toBeUndefined();
@@ -126,7 +128,7 @@ describe('creating an employee', () => {
     for (const login of ['retried', 'forgotten'])
       await expect(create(login)).rejects.toThrow('down');
     vi.restoreAllMocks();
-    expect(await inProcess(admin)('employee.list')).toEqual([]);
+    expect(await act(admin, 'employee.list')).toEqual([]);
     await clientOf(await create('retried'));
 
     expect(await authUserOf(`forgotten@${id}`)).toBeDefined();
@@ -137,7 +139,7 @@ describe('creating an employee', () => {
   });
 
   it('stops at the limits of a company', async () => {
-    const administer = inProcess((await newCompany({})).admin);
+    const administer = act.bind(null, (await newCompany({})).admin);
     const people = Array.from({ length: MAX_EMPLOYEES + 1 }, (_, n) => newcomer(`p${n}`, `${n}`));
     const outcomes = await administer('employee.import', {
       importId: 'one',
@@ -178,7 +180,7 @@ describe('importing a batch', () => {
   });
 
   it('gives working passwords for the same accounts when its answer was lost', async () => {
-    const administer = inProcess((await newCompany()).admin);
+    const administer = act.bind(null, (await newCompany()).admin);
     const lost = await administer('employee.import', { importId: 'one', rows });
     const repeated = await administer('employee.import', { importId: 'one', rows });
     expect(repeated.map(({ id }) => id)).toEqual(lost.map(({ id }) => id));
@@ -188,7 +190,7 @@ describe('importing a batch', () => {
 
 it('lets only one of an edit and a creation at the same moment have an extension', async () => {
   const { admin, employees } = await newCompany();
-  const administer = inProcess(admin);
+  const administer = act.bind(null, admin);
   await Promise.allSettled([
     administer('employee.create', newcomer('olga', '200')),
     administer('employee.update', editOf(employees.anna, { extension: '200' })),

@@ -1,17 +1,12 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { fetchStanding, fetchUser } from '@/api-client/users';
 import { sweepAccounts } from '../../functions/src/accounts';
-import {
-  authUserOf,
-  documentsHolding,
-  editOf,
-  inProcess,
-  newcomer,
-  stored,
-} from '../support/accounts';
+import { act } from '../support/actions';
 import { clientOf } from '../support/client';
 import { newCompany, testServer } from '../support/company';
+import { authUserOf, editOf, newcomer } from '../support/employees';
 import { conversationOf } from '../support/inbox';
+import { documentsHolding, stored } from '../support/stored';
 
 afterEach(() => vi.restoreAllMocks());
 
@@ -20,9 +15,11 @@ async function annaAtWork() {
   const { id: companyId, admin, employees } = await newCompany();
   const { anna } = employees;
   const { db } = testServer();
-  const device = `devices/${anna.id}_phone`;
-  await db.doc(device).set({ companyId, userId: anna.id, pushToken: null, reportedAt: new Date() });
-  const conversation = `clientConversations/${(await conversationOf(anna)).conversationId}`;
+  const deviceId = `${anna.id}_phone`;
+  await db
+    .doc(`devices/${deviceId}`)
+    .set({ companyId, userId: anna.id, pushToken: null, reportedAt: new Date() });
+  const { conversationId } = await conversationOf(anna);
   const { administer } = await clientOf(admin);
   const departure = { userId: anna.id, successorId: '' };
   return {
@@ -30,42 +27,43 @@ async function annaAtWork() {
     administer,
     anna,
     phone: await clientOf(anna),
-    device,
-    conversation,
+    deviceId,
+    conversationId,
     departure,
   };
 }
 
 describe('a password reset', () => {
   it('voids a sign-in of the same second, and the new password works at once', async () => {
-    const { admin, anna, device } = await annaAtWork();
+    const { admin, anna, deviceId } = await annaAtWork();
     const { auth } = testServer();
     let lastMoment;
     vi.spyOn(auth, 'updateUser').mockImplementationOnce(async (...change) => {
       lastMoment = await clientOf(anna);
       return auth.updateUser(...change);
     });
-    const fresh = await clientOf(
-      await inProcess(admin)('employee.resetPassword', { userId: anna.id }),
-    );
+    const fresh = await clientOf(await act(admin, 'employee.resetPassword', { userId: anna.id }));
 
     expect(await fetchUser(fresh.backend, anna.id)).toMatchObject({ active: true });
     await expect(lastMoment.perform('session.sipAccount')).rejects.toThrow('expired');
     await expect(fetchUser(lastMoment.backend, anna.id)).rejects.toThrow('forbidden');
     await expect(clientOf(anna)).rejects.toThrow('invalid-credentials');
-    expect(await stored(device)).toBeUndefined();
+    expect(await stored('devices', deviceId)).toBeNull();
   });
 });
 
 describe('deactivation', () => {
   it('locks out at once and frees the customers, and reactivation revives no session', async () => {
-    const { administer, anna, phone, device, conversation, departure } = await annaAtWork();
+    const { administer, anna, phone, deviceId, conversationId, departure } = await annaAtWork();
     await administer('employee.deactivate', departure);
     await expect(phone.perform('session.sipAccount')).rejects.toThrow('disabled');
     await expect(clientOf(anna)).rejects.toThrow('disabled');
     expect(await fetchStanding(phone.backend, anna.id)).toBe('disabled');
-    expect(await stored(device)).toBeUndefined();
-    expect(await stored(conversation)).toMatchObject({ status: 'unattended', assigneeId: null });
+    expect(await stored('devices', deviceId)).toBeNull();
+    expect(await stored('clientConversations', conversationId)).toMatchObject({
+      status: 'unattended',
+      assigneeId: null,
+    });
 
     await administer('employee.reactivate', { userId: anna.id });
     await expect(phone.perform('session.sipAccount')).rejects.toThrow('expired');
@@ -74,10 +72,10 @@ describe('deactivation', () => {
 });
 
 it("takes a person's customers from their former supervisor, and leaves their phone alone", async () => {
-  const { administer, anna, device, conversation } = await annaAtWork();
+  const { administer, anna, deviceId, conversationId } = await annaAtWork();
   await administer('employee.update', editOf(anna, { supervisorId: '' }));
-  expect((await stored(conversation)).viewers).toEqual([anna.id]);
-  expect(await stored(device)).toBeDefined();
+  expect((await stored('clientConversations', conversationId)).viewers).toEqual([anna.id]);
+  expect(await stored('devices', deviceId)).not.toBeNull();
 });
 
 describe('erasure', () => {
@@ -95,7 +93,7 @@ describe('erasure', () => {
 
   it('frees the login, extension and SIP user for a new account, which deactivation does not', async () => {
     const { admin, employees } = await newCompany();
-    const administer = inProcess(admin);
+    const administer = act.bind(null, admin);
     const departure = { userId: employees.anna.id, successorId: '' };
     const successor = newcomer('anna', '101', { sipUser: '101', sipPassword: 'new' });
     await administer('employee.deactivate', departure);
@@ -105,14 +103,14 @@ describe('erasure', () => {
   });
 
   it('ends access first, and the sweep finishes what was interrupted', async () => {
-    const { admin, administer, anna, phone, device, departure } = await annaAtWork();
+    const { admin, administer, anna, phone, deviceId, departure } = await annaAtWork();
     const server = testServer();
     const duty = server.db.doc(`accountFollowUps/${anna.id}`);
     const media: any = { delete: vi.fn().mockRejectedValue(new Error('down')) };
     await server.db.doc(`preferences/${anna.id}`).set({ muteUnattended: true });
     vi.spyOn(server.auth, 'deleteUser').mockRejectedValueOnce(new Error('down'));
 
-    expect(await inProcess(admin, { ...server, media })('employee.erase', departure)).toEqual({
+    expect(await act(admin, 'employee.erase', departure, { ...server, media })).toEqual({
       finished: false,
     });
     expect(await fetchStanding(phone.backend, anna.id)).toBe('erased');
@@ -125,7 +123,7 @@ describe('erasure', () => {
     expect(
       await documentsHolding(
         anna.login,
-        device,
+        `devices/${deviceId}`,
         `sipAccounts/${anna.id}`,
         `preferences/${anna.id}`,
       ),
@@ -177,9 +175,9 @@ describe('administrators', () => {
   it('leave one when two remove each other at the same moment', async () => {
     const { admin, oleg } = await twoAdmins();
     await Promise.allSettled([
-      inProcess(admin)('admin.remove', { adminId: oleg.id }),
-      inProcess(oleg)('admin.remove', { adminId: admin.id }),
+      act(admin, 'admin.remove', { adminId: oleg.id }),
+      act(oleg, 'admin.remove', { adminId: admin.id }),
     ]);
-    expect(await inProcess(admin)('admin.list')).toHaveLength(1);
+    expect(await act(admin, 'admin.list')).toHaveLength(1);
   });
 });

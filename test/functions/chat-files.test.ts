@@ -7,11 +7,12 @@ import { customerWrites } from '../../dev/seed/customer-writes';
 import { afterTeamMessage, eraseChatData } from '../../functions/src/chat';
 import { sweepUploads } from '../../functions/src/media/open-uploads';
 import { fileKey } from '../../functions/src/media/file-key';
-import { newMessage } from '../support/chat-account';
-import { act, chatOf, messageOf, refusal } from '../support/chat-server';
+import { act, refusal } from '../support/actions';
 import { clientOf } from '../support/client';
 import { newCompany, testServer } from '../support/company';
 import { conversationOf } from '../support/inbox';
+import { newMessage } from '../support/new-message';
+import { stored } from '../support/stored';
 
 const MB = 1024 * 1024;
 const file = { type: 'file', name: 'salary.txt', content: 'Confidential' } as const;
@@ -132,7 +133,7 @@ it('deletes an upload that stayed unsent for a month, and never one that a messa
 it('gives a chat’s file to its members alone, even if a message elsewhere names it', async () => {
   const chatId = await playChat(server, { name: 'Pay', members: [anna, boris, dina] });
   const messageId = await say(server, chatId, { from: anna, text: '', file });
-  const [attachment] = (await messageOf(messageId)).attachments;
+  const [attachment] = (await stored('messages', messageId)).attachments;
   const link = (user, id = messageId) =>
     act(user, 'chat.fileLink', { messageId: id, fileId: attachment.id });
 
@@ -147,7 +148,7 @@ it('gives a chat’s file to its members alone, even if a message elsewhere name
 it('lets a customer’s files and reactions follow who may see the conversation', async () => {
   const { conversationId, messageId } = await visitorWrites();
   const url = await server.media.put(
-    fileKey(await messageOf(messageId), 'f1'),
+    fileKey(await stored('messages', messageId), 'f1'),
     Buffer.from('Plan'),
   );
   const attachments = [
@@ -177,7 +178,8 @@ it('lets a customer’s files and reactions follow who may see the conversation'
 it('erases a person’s messages, files, quotes, previews, markers and reactions, and nothing else', async () => {
   const chatId = await playChat(server, { name: 'Sales', members: [anna, boris, dina] });
   const leftId = await playChat(server, { name: 'Left', members: [anna, boris, dina] });
-  const erased = await messageOf(
+  const erased = await stored(
+    'messages',
     await say(server, chatId, { from: dina, text: 'Mydiagnosis', file }),
   );
   const reply = { from: boris, text: 'Get well', answers: 'Mydiagnosis', quoting: true, file };
@@ -211,13 +213,16 @@ it('erases a person’s messages, files, quotes, previews, markers and reactions
   }
   await eraseChatData(server, dina);
 
-  const kept = await messageOf(replyId);
-  const stored = (message) => server.media.read(fileKey(message, message.attachments[0].id));
-  expect([await stored(erased), String(await stored(kept))]).toEqual([null, 'Confidential']);
+  const kept = await stored('messages', replyId);
+  const fileOf = (message) => server.media.read(fileKey(message, message.attachments[0].id));
+  expect([await fileOf(erased), String(await fileOf(kept))]).toEqual([null, 'Confidential']);
   expect(kept.reactions).toEqual([{ emoji: '🙏', userIds: [anna.id] }]);
-  expect(await chatOf(chatId)).toMatchObject({
+  expect(await stored('teamChats', chatId)).toMatchObject({
     preview: { text: 'Get well' },
     unread: { [anna.id]: 1, [boris.id]: 0 },
   });
-  expect(await chatOf(leftId)).toMatchObject({ preview: null, unread: { [anna.id]: 0 } });
+  expect(await stored('teamChats', leftId)).toMatchObject({
+    preview: null,
+    unread: { [anna.id]: 0 },
+  });
 });

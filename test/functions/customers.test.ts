@@ -10,17 +10,11 @@ import { watchMessages } from '@/api-client/messages';
 import { collection, one } from '../../functions/src/core/documents';
 import { sweepInbox } from '../../functions/src/inbox';
 import { setOwner } from '../../functions/src/inbox/contacts';
+import { act } from '../support/actions';
 import { clientOf } from '../support/client';
 import { newCompany, testServer } from '../support/company';
-import {
-  act,
-  conversationOf,
-  customerSays,
-  firstReport,
-  storeCalls,
-  storedConversation,
-  storedCustomer,
-} from '../support/inbox';
+import { conversationOf, customerSays, firstReport, storeCalls } from '../support/inbox';
+import { stored } from '../support/stored';
 
 let company, anna, boris, stranger, backend;
 beforeAll(async () => {
@@ -35,7 +29,7 @@ const create = (card) =>
   act(anna, 'inbox.createCustomer', { name: 'Someone', phones: [], emails: [], ...card });
 
 async function edit(customerId, changes, shown?) {
-  const { name, phones, emails } = shown ?? (await storedCustomer(customerId));
+  const { name, phones, emails } = shown ?? (await stored('customers', customerId));
   const before = { name, phones, emails };
   await act(anna, 'inbox.editCustomer', { customerId, before, ...before, ...changes });
 }
@@ -55,7 +49,7 @@ it('links everyone’s past calls to a number’s card, and lets go when the num
   const elsewhere = await storeCalls(stranger, [{ remoteNumber }]);
 
   const id = await create({ phones: ['\u202a+7 (916) 555‑01‑42\u202c', '8 916 555 01 42'] });
-  expect((await storedCustomer(id)).phones).toHaveLength(1);
+  expect((await stored('customers', id)).phones).toHaveLength(1);
   expect(await ownersOf(calls)).toEqual([id]);
   expect(await ownersOf(elsewhere)).toEqual([null]);
   expect(await fetchCustomerByPhoneKey(backend, company.id, '165550142')).toMatchObject({ id });
@@ -94,23 +88,23 @@ it('keeps calls between colleagues off every card', async () => {
   // Nor can a form pretend that the extension was on the card already.
   const id = await create({});
   await edit(id, {}, { name: 'Someone', phones: ['102'], emails: [] });
-  expect((await storedCustomer(id)).phones).toEqual([]);
+  expect((await stored('customers', id)).phones).toEqual([]);
   expect(await ownersOf(internal)).toEqual([null]);
 });
 
 it('puts a first mail on the card that lists its address, without renaming it', async () => {
   const id = await create({ name: 'Olga Petrova', emails: ['Olga@example.com'] });
   const { conversationId } = await mailFrom('OLGA@example.com', 'olya');
-  expect(await storedConversation(conversationId)).toMatchObject({
+  expect(await stored('clientConversations', conversationId)).toMatchObject({
     customerId: id,
     customerName: 'Olga Petrova',
   });
 
   await edit(id, { name: 'Olga Orlova', emails: [] });
-  expect((await storedConversation(conversationId)).customerName).toBe('Olga Orlova');
+  expect((await stored('clientConversations', conversationId)).customerName).toBe('Olga Orlova');
   const other = await create({ emails: ['olga@example.com'] });
   expect(await mailFrom('olga@example.com')).toMatchObject({ conversationId, customerId: other });
-  expect((await storedCustomer(id)).conversationIds).toEqual([]);
+  expect((await stored('customers', id)).conversationIds).toEqual([]);
 });
 
 it('never joins a visitor and a mail sender by what the visitor typed, in either order', async () => {
@@ -120,7 +114,7 @@ it('never joins a visitor and a mail sender by what the visitor typed, in either
   const later = await mailFrom('later@example.com', 'Pavel');
 
   expect(new Set([known, ...visitors, later].map(({ customerId }) => customerId)).size).toBe(4);
-  expect(await storedCustomer(visitors[0].customerId)).toMatchObject({
+  expect(await stored('customers', visitors[0].customerId)).toMatchObject({
     emails: [],
     claimedEmails: ['known@example.com'],
   });
@@ -143,9 +137,15 @@ it('merges two cards, keeping every identity, call and assignee', async () => {
   await merge(anna, phone);
   await Promise.all([merge(anna, max), customerSays(company, { channel: 'max', address: '42' })]);
 
-  expect(await storedCustomer(max.customerId)).toBeNull();
-  expect(await storedCustomer(customerId)).toMatchObject({ name: 'Мария Ёлкина', maxUserId: '42' });
-  expect(await storedConversation(max.conversationId)).toMatchObject({ customerId, unread: 2 });
+  expect(await stored('customers', max.customerId)).toBeNull();
+  expect(await stored('customers', customerId)).toMatchObject({
+    name: 'Мария Ёлкина',
+    maxUserId: '42',
+  });
+  expect(await stored('clientConversations', max.conversationId)).toMatchObject({
+    customerId,
+    unread: 2,
+  });
   expect(await ownersOf(calls)).toEqual([customerId]);
   expect(await mailFrom('m@example.com')).toMatchObject({ customerId });
   const { conversationId } = phone;
@@ -179,10 +179,10 @@ it('reads nine conversations as one timeline within what the rules may look up',
 
 it('keeps what a colleague changed while the form was open', async () => {
   const id = await create({ name: 'Ivan', phones: ['5550001', '5550002'] });
-  const shown = await storedCustomer(id);
+  const shown = await stored('customers', id);
   await edit(id, { name: 'Ivan Belov', phones: ['5550002', '5550003'] });
   await edit(id, { phones: [...shown.phones, '5550004'] }, shown);
 
-  const { name, phones } = await storedCustomer(id);
+  const { name, phones } = await stored('customers', id);
   expect([name, phones.sort()]).toEqual(['Ivan Belov', ['5550002', '5550003', '5550004']]);
 });

@@ -6,6 +6,7 @@ import { append } from '../../functions/src/channels/delivery/queue';
 import { channelCompany, rawMail, textFile } from '../support/channels';
 import { clientOf } from '../support/client';
 import { testServer } from '../support/company';
+import { stored } from '../support/stored';
 
 const DELIVERED = { state: 'delivered', reason: null };
 const UNCONFIRMED = { state: 'unconfirmed', reason: null };
@@ -31,7 +32,10 @@ async function conversationOn(channel) {
     received: async () => (await customer.read()).filter(({ fromCustomer }) => !fromCustomer),
     settles: (id, delivery = DELIVERED) =>
       expect
-        .poll(async () => (await company.message(id)).delivery, { interval: 200, timeout: 80_000 })
+        .poll(async () => (await stored('messages', id)).delivery, {
+          interval: 200,
+          timeout: 80_000,
+        })
         .toEqual(delivery),
     retry: async (messageId, who = 'anna') =>
       (await clientOf(company.employees[who])).perform('delivery.retry', { messageId }),
@@ -39,11 +43,11 @@ async function conversationOn(channel) {
 }
 
 /** Runs a worker that freezes before the first transaction at which `isTime` holds. */
-async function crashWorker({ company, conversationId, reply }, isTime) {
+async function crashWorker({ conversationId, reply }, isTime) {
   const server = testServer();
   // The emulator's own trigger leaves alone a reply that is born with a state.
   const id = await reply({ text: 'Yes', delivery: { state: 'queued', reason: null } });
-  const message = await company.message(id);
+  const message = await stored('messages', id);
   const { promise: frozen, resolve: onFrozen } = deferred();
   const { promise: thawed, resolve: thaw } = deferred();
   const db = Object.create(server.db);
@@ -121,7 +125,7 @@ describe.each(['max', 'email'])('a reply by %s', (channel) => {
     const talk = await conversationOn(channel);
     const crash = await crashWorker(
       talk,
-      async (id) => (await talk.company.message(id)).delivery.state === 'sending',
+      async (id) => (await stored('messages', id)).delivery.state === 'sending',
     );
 
     await drain(testServer(), talk.conversationId);
@@ -216,7 +220,7 @@ test('mail stays one thread with one subject both ways, also when the answer com
     authorType: 'customer',
     replyToId: firstId,
   });
-  expect(await company.stored('clientConversations')).toHaveLength(1);
+  expect(await company.documents('clientConversations')).toHaveLength(1);
 
   await settles(await reply({ text: 'Tomorrow' }));
   expect((await received())[1]).toMatchObject({
@@ -230,25 +234,25 @@ test('mail stays one thread with one subject both ways, also when the answer com
     rawMail({ From: 'stranger@post.example', 'In-Reply-To': question.id }),
   );
   expect((await company.messages()).at(-1)).toMatchObject({ replyToId: null, quote: null });
-  expect(await company.stored('clientConversations')).toHaveLength(2);
+  expect(await company.documents('clientConversations')).toHaveLength(2);
 });
 
 test('a bounced or oversized mail is marked as not delivered, and leaves the customer waiting', async () => {
   const { company, customer, reply, received, settles, retry } = await conversationOn('email');
   const isWaiting = async () =>
-    (await company.stored('clientConversations'))[0].unansweredAt !== null;
+    (await company.documents('clientConversations'))[0].unansweredAt !== null;
   await settles(await reply({ text: 'One moment' }));
   await expect.poll(isWaiting).toBe(false);
   await customer.failNext('bounce');
   const id = await reply({ text: 'Yes' });
   await settles(id, failed('bounced'));
 
-  const [{ maxReplyBytes }] = await company.stored('clientConversations');
+  const [{ maxReplyBytes }] = await company.documents('clientConversations');
   await settles(
     await reply({ files: [textFile('big.bin', 'x'.repeat(maxReplyBytes * 1.02))] }),
     failed('too-large'),
   );
-  expect((await company.message(id)).delivery).toEqual(failed('bounced'));
+  expect((await stored('messages', id)).delivery).toEqual(failed('bounced'));
 
   expect(await isWaiting()).toBe(true);
 
@@ -282,8 +286,8 @@ test('a reply on a disconnected channel fails, and a push tells the assignee', a
   await server.db.doc(`messages/${messageId}`).update({ delivery: null });
 
   const send = vi.fn();
-  await afterClientMessage({ ...server, push: { send } }, await company.message(messageId));
-  expect((await company.message(messageId)).delivery).toEqual(failed('not-configured'));
+  await afterClientMessage({ ...server, push: { send } }, await stored('messages', messageId));
+  expect((await stored('messages', messageId)).delivery).toEqual(failed('not-configured'));
   expect(send.mock.calls).toMatchObject([
     ['token', { userId, messageId, title: 'Lena', body: 'Ответ не доставлен' }],
   ]);

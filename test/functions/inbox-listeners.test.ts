@@ -4,9 +4,10 @@ import { savePreferences } from '@/api-client/preferences';
 import { followLists } from '@/services/inbox/followed-lists';
 import { raiseInboxNotices } from '@/services/inbox/listener-notices';
 import { openSavedData } from '@/services/storage/saved-data';
+import { act } from '../support/actions';
 import { clientOf } from '../support/client';
 import { newCompany } from '../support/company';
-import { act, conversationOf, customerSays } from '../support/inbox';
+import { conversationOf, customerSays } from '../support/inbox';
 import { memoryStorage } from '../support/memory-storage';
 
 const PATIENTLY = { timeout: 20_000 };

@@ -9,21 +9,21 @@ import { fetchAll } from '@/api-client/documents';
 import { savePreferences } from '@/api-client/preferences';
 import { urlOf } from '../../dev/stack/addresses';
 import { post } from '../../dev/world/post';
-import { collection, one } from '../../functions/src/core/documents';
+import { collection } from '../../functions/src/core/documents';
 import { followConversation, settleConversationsOf } from '../../functions/src/inbox';
+import { act } from '../support/actions';
 import { clientOf } from '../support/client';
 import { newCompany, testServer } from '../support/company';
 import {
-  act,
   closeAs,
   conversationOf,
   customerSays,
   firstReport,
-  storedConversation,
   storedEvents,
   teamOf,
 } from '../support/inbox';
 import { testPorts } from '../support/stack';
+import { stored } from '../support/stored';
 
 let company, anna, boris, dina, egor, vera;
 beforeAll(async () => {
@@ -32,7 +32,6 @@ beforeAll(async () => {
 });
 
 const db = () => testServer().db;
-const storedMessage = async (id) => one(await collection(db(), 'messages').doc(id).get());
 const changeUser = (user, changes) => collection(db(), 'users').doc(user.id).update(changes);
 
 describe('a conversation', () => {
@@ -50,7 +49,7 @@ describe('a conversation', () => {
       ),
     );
 
-    const { assigneeId, status } = await storedConversation(conversationId);
+    const { assigneeId, status } = await stored('clientConversations', conversationId);
     expect(status).toBe('private');
     expect(outcomes.filter((outcome) => outcome !== 'already-taken')).toEqual([assigneeId]);
     expect(await storedEvents(conversationId)).toMatchObject([{ toUserId: assigneeId }]);
@@ -90,7 +89,7 @@ describe('a conversation', () => {
       ['reopened', null, anna.id],
       ['closed', anna.id, null],
     ]);
-    expect(await storedMessage(events[1].id)).toMatchObject({
+    expect(await stored('messages', events[1].id)).toMatchObject({
       authorType: 'system',
       text: 'Wants oak',
       event: { type: 'transferred', fromUserId: anna.id, toUserId: egor.id },
@@ -111,7 +110,7 @@ describe('a conversation', () => {
     await customerSays(company, { address: 'eager', at: 2000 });
     const unread = async (employee, seenAt) => {
       await act(employee, 'inbox.markRead', { conversationId, seenAt });
-      return (await storedConversation(conversationId)).unread;
+      return (await stored('clientConversations', conversationId)).unread;
     };
 
     await expect(act(anna, 'inbox.close', { conversationId, seenAt: 1000 })).rejects.toThrow(
@@ -134,12 +133,15 @@ describe('a conversation', () => {
         sentAt,
         delivery: { state: 'delivered', reason: null },
       } as const;
-      await followConversation(testServer(), { ...(await storedMessage(messageId)), ...reply });
-      const { unansweredAt, preview } = await storedConversation(conversationId);
+      await followConversation(testServer(), {
+        ...(await stored('messages', messageId)),
+        ...reply,
+      });
+      const { unansweredAt, preview } = await stored('clientConversations', conversationId);
       return [unansweredAt, preview.text];
     };
 
-    expect((await storedConversation(conversationId)).unansweredAt).toBe(1000);
+    expect((await stored('clientConversations', conversationId)).unansweredAt).toBe(1000);
     expect(await afterReplyAt(3000)).toEqual([4000, 'at 5000']);
     expect(await afterReplyAt(6000)).toEqual([null, 'reply 6000']);
     expect(await afterReplyAt(3000)).toEqual([null, 'reply 6000']);
@@ -149,12 +151,15 @@ describe('a conversation', () => {
     const { conversationId } = await conversationOf(dina);
     await changeUser(dina, { supervisorId: egor.id });
     await settleConversationsOf(testServer(), dina);
-    expect((await storedConversation(conversationId)).viewers).toEqual([dina.id, egor.id]);
+    expect((await stored('clientConversations', conversationId)).viewers).toEqual([
+      dina.id,
+      egor.id,
+    ]);
 
     await changeUser(dina, { active: false });
     await settleConversationsOf(testServer(), dina);
     await settleConversationsOf(testServer(), dina);
-    expect(await storedConversation(conversationId)).toMatchObject({
+    expect(await stored('clientConversations', conversationId)).toMatchObject({
       status: 'unattended',
       assigneeId: null,
       viewers: ['*'],
@@ -226,12 +231,16 @@ it('notifies the queue once, then only whoever holds or receives the conversatio
       sent.push(`${owners[token]} | ${title} | ${body}`),
       'sent' as const
     );
-    await followConversation({ ...testServer(), push: { send } }, await storedMessage(messageId));
+    await followConversation(
+      { ...testServer(), push: { send } },
+      await stored('messages', messageId),
+    );
     return sent.sort();
   }
   const says = (text) => customerSays(office, { address: 'maria', name: 'Maria', text });
   const { conversationId, messageId } = await says('Is it oak?');
-  const latestTurn = async () => (await storedConversation(conversationId)).turn.messageId;
+  const latestTurn = async () =>
+    (await stored('clientConversations', conversationId)).turn.messageId;
 
   expect(await pushesFor(messageId)).toEqual([
     'anna | Maria | Waiting for an agent: Is it oak?',

@@ -12,6 +12,7 @@ import { readSettings } from '../../functions/src/channels/settings';
 import { fileKey } from '../../functions/src/media/file-key';
 import { channelCompany, maxUpdate, rawMail, textFile } from '../support/channels';
 import { testServer } from '../support/company';
+import { stored } from '../support/stored';
 
 const close = (conversationId) =>
   testServer()
@@ -42,10 +43,10 @@ test(
     );
 
     expect((await company.messages()).map(({ text }) => text).sort()).toEqual(texts.sort());
-    expect((await company.stored('clientConversations')).map(({ unread }) => unread)).toEqual(
+    expect((await company.documents('clientConversations')).map(({ unread }) => unread)).toEqual(
       Array(20).fill(10),
     );
-    expect(await company.stored('customers')).toHaveLength(20);
+    expect(await company.documents('customers')).toHaveLength(20);
 
     // Its trigger queues behind the other 200, so the next test starts on a quiet emulator.
     const customer = company.customer('max', '1');
@@ -65,8 +66,8 @@ test('a photo album from a new customer opens one conversation and stores every 
     ),
   );
 
-  expect(await company.stored('customers')).toMatchObject([{ name: 'Kirill' }]);
-  expect(await company.stored('clientConversations')).toMatchObject([{ unread: 4 }]);
+  expect(await company.documents('customers')).toMatchObject([{ name: 'Kirill' }]);
+  expect(await company.documents('clientConversations')).toMatchObject([{ unread: 4 }]);
   await expect
     .poll(company.messages)
     .toMatchObject(
@@ -85,7 +86,7 @@ test('a late webhook keeps the time of writing, and still comes last and unread'
     { text: 'On time' },
     { text: 'Late', writtenAt: timestamp },
   ]);
-  expect(await company.stored('clientConversations')).toMatchObject([
+  expect(await company.documents('clientConversations')).toMatchObject([
     { unread: 2, preview: { text: 'Late' } },
   ]);
 });
@@ -102,7 +103,7 @@ test('a follow-up on any channel reopens a closed conversation and is unread', a
     await close(conversationId);
     await write({ name: 'Lena', text: 'One more thing' });
   }
-  expect(await company.stored('clientConversations')).toMatchObject(
+  expect(await company.documents('clientConversations')).toMatchObject(
     Array(3).fill({ status: 'unattended', unread: 1 }),
   );
 });
@@ -139,10 +140,10 @@ test('automatic mail, bounces and our own mail create no customer, reopen nothin
     { text: 'Hello' },
     { text: 'Away', automatic: true },
   ]);
-  expect(await company.stored('clientConversations')).toMatchObject([
+  expect(await company.documents('clientConversations')).toMatchObject([
     { status: 'closed', unread: 0 },
   ]);
-  expect(await company.stored('customers')).toHaveLength(1);
+  expect(await company.documents('customers')).toHaveLength(1);
   expect(await lena.read()).toHaveLength(1);
 });
 
@@ -159,7 +160,7 @@ test('Reply-To names the customer of a website form, and redirects nobody else',
     'email',
     rawMail({ ...form, 'Reply-To': 'away@post.example', 'Auto-Submitted': 'auto-replied' }),
   );
-  const addresses = (await company.stored('clientConversations')).map(({ address }) => address);
+  const addresses = (await company.documents('clientConversations')).map(({ address }) => address);
   expect(addresses.sort()).toEqual([
     'lena@post.example',
     'oleg@post.example',
@@ -188,7 +189,7 @@ test('a wrong secret, malformed input and an oversized body are refused and writ
     'channelLinks',
     'channelProblems',
   ]) {
-    expect(await company.stored(name)).toEqual([]);
+    expect(await company.documents(name)).toEqual([]);
   }
 });
 
@@ -258,17 +259,17 @@ test('a MAX file that cannot be fetched stays named, and the sweep fetches it la
 
   await expect
     .poll(async () =>
-      (await company.stored('channelLinks')).some(({ at, downloadAt }) => downloadAt > at),
+      (await company.documents('channelLinks')).some(({ at, downloadAt }) => downloadAt > at),
     )
     .toBe(true);
   const [message] = await company.messages();
   expect(message).toMatchObject({ text: 'The plan', attachments: [{ name: 'plan.txt', url: '' }] });
-  expect(await company.stored('channelProblems')).toMatchObject([{ kind: 'file-not-stored' }]);
+  expect(await company.documents('channelProblems')).toMatchObject([{ kind: 'file-not-stored' }]);
 
   await server.media.put(key, Buffer.from('Two rooms'));
   await server.db.doc(`channelLinks/${message.id}`).update({ downloadAt: Timestamp.fromMillis(0) });
   await sweepChannels(server);
-  expect((await company.message(message.id)).attachments[0].url).not.toBe('');
+  expect((await stored('messages', message.id)).attachments[0].url).not.toBe('');
   expect(await contentOf(message)).toBe('Two rooms');
 });
 

@@ -5,9 +5,10 @@ import { describe, expect, it } from 'vitest';
 import { fetchUser } from '@/api-client/users';
 import { DEMO_PROJECT } from '../../dev/stack/addresses';
 import { runCommand } from '../../functions/src/operator/commands';
-import { authUserOf, inProcess, newcomer } from '../support/accounts';
+import { act } from '../support/actions';
 import { clientOf } from '../support/client';
 import { newCompany, testServer } from '../support/company';
+import { authUserOf, newcomer } from '../support/employees';
 
 // It also points this process, and so the command that it starts, at the emulators.
 const server = testServer();
@@ -80,9 +81,7 @@ describe("the operator's command", () => {
     await expect(boss.administer('company.get')).rejects.toThrow('disabled');
     await expect(anna.perform('session.sipAccount')).rejects.toThrow('disabled');
     await expect(fetchUser(anna.backend, employees.vera.id)).rejects.toThrow('forbidden');
-    await expect(inProcess(admin)('employee.create', newcomer('late', '9'))).rejects.toThrow(
-      'disabled',
-    );
+    await expect(act(admin, 'employee.create', newcomer('late', '9'))).rejects.toThrow('disabled');
     expect(await neighbour.administer('company.get')).toMatchObject({ id: other.id });
 
     await operator(`resume --company ${id}`);

@@ -5,16 +5,11 @@ import { conversationSets, watchConversation, watchTakeOvers } from '@/api-clien
 import { fetchAll } from '@/api-client/documents';
 import { NORTHLINE } from '../../dev/seed/plans';
 import { collection } from '../../functions/src/core/documents';
+import { act } from '../support/actions';
 import { clientOf } from '../support/client';
 import { newCompany, testServer } from '../support/company';
-import {
-  act,
-  conversationOf,
-  firstReport,
-  storeCalls,
-  storedConversation,
-  storedEvents,
-} from '../support/inbox';
+import { conversationOf, firstReport, storeCalls, storedEvents } from '../support/inbox';
+import { stored } from '../support/stored';
 
 const DAY = 86_400_000;
 const day = (n: number) => ({ from: Date.UTC(2026, 0, n), to: Date.UTC(2026, 0, n + 1) });
@@ -135,7 +130,7 @@ describe('a take-over', () => {
   it('reassigns the conversation, and the agent can read that it happened', async () => {
     const { conversationId } = await conversationOf(boris);
     await act(vera, 'supervisor.takeOver', { conversationId });
-    expect(await storedConversation(conversationId)).toMatchObject({
+    expect(await stored('clientConversations', conversationId)).toMatchObject({
       status: 'private',
       assigneeId: vera.id,
       viewers: [vera.id],
@@ -155,7 +150,7 @@ describe('a take-over', () => {
       ]);
       const won = outcomes.filter(({ status }) => status === 'fulfilled').length;
       const events = await storedEvents(conversationId);
-      const { assigneeId, viewers } = await storedConversation(conversationId);
+      const { assigneeId, viewers } = await stored('clientConversations', conversationId);
 
       expect(won).toBeGreaterThan(0);
       expect(events).toHaveLength(1 + won);

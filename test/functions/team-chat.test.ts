@@ -7,10 +7,12 @@ import { playChat, say } from '../../dev/seed/chat-script';
 import { afterTeamMessage } from '../../functions/src/chat';
 import { addToIndex } from '../../functions/src/chat/message-index';
 import { collection, one } from '../../functions/src/core/documents';
-import { newMessage } from '../support/chat-account';
-import { act, chatOf, messageOf, pushesOf, refusal } from '../support/chat-server';
+import { act, refusal } from '../support/actions';
 import { clientOf } from '../support/client';
 import { newCompany, testServer } from '../support/company';
+import { newMessage } from '../support/new-message';
+import { pushesOf } from '../support/pushes';
+import { stored } from '../support/stored';
 
 setLogLevel('silent');
 
@@ -32,7 +34,9 @@ describe('membership', () => {
       act(boris, 'chat.openDirect', { userId: anna.id }),
     ]);
     expect(first).toEqual(second);
-    expect((await chatOf(first.chatId)).memberIds.sort()).toEqual([anna.id, boris.id].sort());
+    expect((await stored('teamChats', first.chatId)).memberIds.sort()).toEqual(
+      [anna.id, boris.id].sort(),
+    );
     expect(await refusal(act(anna, 'chat.addMembers', { ...first, memberIds: [dina.id] }))).toBe(
       'forbidden',
     );
@@ -60,7 +64,10 @@ describe('membership', () => {
 
     const { chatId } = await create({});
     expect(await create({})).toEqual({ chatId });
-    expect(await chatOf(chatId)).toMatchObject({ name: 'я'.repeat(60), createdBy: anna.id });
+    expect(await stored('teamChats', chatId)).toMatchObject({
+      name: 'я'.repeat(60),
+      createdBy: anna.id,
+    });
   });
 
   it('lets members rename, add and leave, and only the owner remove', async () => {
@@ -68,12 +75,15 @@ describe('membership', () => {
     const remove = (by, { id: userId }) => act(by, 'chat.removeMember', { chatId, userId });
     await act(boris, 'chat.rename', { chatId, name: 'Floor' });
     await act(boris, 'chat.addMembers', { chatId, memberIds: [egor.id, dina.id] });
-    const { joinedAfter, lastMessageAt } = await chatOf(chatId);
+    const { joinedAfter, lastMessageAt } = await stored('teamChats', chatId);
     expect(joinedAfter).toEqual({ [egor.id]: lastMessageAt });
     expect(await refusal(remove(boris, dina))).toBe('forbidden');
     await remove(anna, anna);
     await remove(boris, dina);
-    expect(await chatOf(chatId)).toMatchObject({ name: 'Floor', memberIds: [boris.id, egor.id] });
+    expect(await stored('teamChats', chatId)).toMatchObject({
+      name: 'Floor',
+      memberIds: [boris.id, egor.id],
+    });
   });
 
   it('passes a group on when its owner is deactivated', async () => {
@@ -111,14 +121,14 @@ describe('a message', () => {
     const [first, second] = [1, 2].map(() => newMessage(randomUUID(), { conversationId: chatId }));
 
     await courier.deliver(first);
-    const { sentAt } = await messageOf(first.id);
+    const { sentAt } = await stored('messages', first.id);
     await courier.deliver(first);
     await act(anna, 'chat.removeMember', { chatId, userId: dina.id });
     await courier.deliver(first);
-    expect(await messageOf(first.id)).toMatchObject({ sentAt });
+    expect(await stored('messages', first.id)).toMatchObject({ sentAt });
     expect(await refusal(courier.deliver(second))).toBe('forbidden');
     await expect
-      .poll(async () => (await chatOf(chatId)).unread)
+      .poll(async () => (await stored('teamChats', chatId)).unread)
       .toEqual({ [anna.id]: 1, [boris.id]: 1 });
   });
 
@@ -126,15 +136,15 @@ describe('a message', () => {
     const chatId = await group();
     const newer = await say(server, chatId, { from: anna, text: ' Newer\n line ', minutesAgo: 1 });
     const older = collection(server.db, 'messages').doc();
-    const stored = (await collection(server.db, 'messages').doc(newer).get()).data();
+    const original = (await collection(server.db, 'messages').doc(newer).get()).data();
     const sentAt = Timestamp.fromMillis(Date.now() - 120_000);
-    await older.set({ ...stored, authorId: boris.id, text: 'Older', sentAt });
+    await older.set({ ...original, authorId: boris.id, text: 'Older', sentAt });
 
-    const messages = [one(await older.get()), await messageOf(newer)];
+    const messages = [one(await older.get()), await stored('messages', newer)];
     await Promise.all(
       [...messages, ...messages, ...messages].map((message) => afterTeamMessage(server, message)),
     );
-    expect(await chatOf(chatId)).toMatchObject({
+    expect(await stored('teamChats', chatId)).toMatchObject({
       preview: { text: 'Newer line', messageId: newer },
       lastMessageAt: messages[1].sentAt,
       unread: { [anna.id]: 1, [boris.id]: 1, [dina.id]: 2 },
@@ -143,13 +153,14 @@ describe('a message', () => {
 
   it('stops being unread as far as it was read, by a marker that only moves forward', async () => {
     const chatId = await group();
-    const first = await messageOf(
+    const first = await stored(
+      'messages',
       await say(server, chatId, { from: anna, text: '1', minutesAgo: 3 }),
     );
     await say(server, chatId, { from: anna, text: '2', minutesAgo: 2 });
     const unreadAfter = async (upTo) => {
       await act(boris, 'chat.markRead', { chatId, upTo });
-      return (await chatOf(chatId)).unread[boris.id];
+      return (await stored('teamChats', chatId)).unread[boris.id];
     };
     expect(await unreadAfter(first.sentAt)).toBe(1);
     expect(await unreadAfter(Date.now() + 86_400_000)).toBe(0);
@@ -184,9 +195,9 @@ describe('a message', () => {
       vi.setSystemTime(now + later);
       await act(anna, 'chat.typing', { chatId }).finally(() => vi.useRealTimers());
     }
-    expect((await chatOf(chatId)).typing).toEqual({ [anna.id]: now });
+    expect((await stored('teamChats', chatId)).typing).toEqual({ [anna.id]: now });
     await say(server, chatId, { from: anna, text: 'Done' });
-    expect((await chatOf(chatId)).typing).toEqual({});
+    expect((await stored('teamChats', chatId)).typing).toEqual({});
   });
 
   it('keeps a true quote and loses a made-up one', async () => {
@@ -194,7 +205,8 @@ describe('a message', () => {
     const original = await say(server, chatId, { from: anna, text: 'I approve 10%' });
     const quoteOf = async (answers) =>
       (
-        await messageOf(
+        await stored(
+          'messages',
           await say(server, chatId, { from: boris, text: 'OK', answers, quoting: true }, original),
         )
       ).quote;
@@ -209,7 +221,7 @@ describe('a message', () => {
     const react = (user, emoji, on) => act(user, 'chat.react', { messageId, emoji, on });
     for (const user of [boris, boris, dina]) await react(user, '👍', true);
     for (const on of [true, false]) await react(dina, '❤️', on);
-    expect((await messageOf(messageId)).reactions).toEqual([
+    expect((await stored('messages', messageId)).reactions).toEqual([
       { emoji: '👍', userIds: [boris.id, dina.id] },
     ]);
   });

@@ -44,7 +44,7 @@ test('a visitor reads only their own chat, never a note or another channel, whoe
   expect(
     await impostor.ask('link', { messageId: mail.id, fileId: mail.attachments[0].id }),
   ).toMatchObject({ status: 404 });
-  expect(await company.stored('customers')).toHaveLength(3);
+  expect(await company.documents('customers')).toHaveLength(3);
 });
 
 test('an unlisted site, a token that the company did not issue and a flood are refused', async () => {

@@ -21,7 +21,7 @@ import {
 } from '@schemas/message';
 import { playChat, say } from '../../dev/seed/chat-script';
 import { customerWrites, PLAIN_MESSAGE } from '../../dev/seed/customer-writes';
-import { chatHandlers } from '../../functions/src/chat';
+import { act } from '../support/actions';
 import { clientOf, newClient } from '../support/client';
 import { newCompany, testServer } from '../support/company';
 
@@ -85,7 +85,7 @@ describe('a team chat', () => {
 
   it('is closed to a removed member, who can only learn that their own message arrived', async () => {
     const own = await write('dina');
-    await chatHandlers['chat.removeMember'](testServer(), staff.anna, {
+    await act(staff.anna, 'chat.removeMember', {
       chatId,
       userId: staff.dina.id,
     });

@@ -2,8 +2,9 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { seedConversations } from '../../dev/seed/conversations';
 import { PLAIN_MESSAGE } from '../../dev/seed/customer-writes';
 import { composer, conversationRows, shown } from '../e2e/inbox-pages';
+import { act } from '../support/actions';
 import { testServer } from '../support/company';
-import { act, conversationOf, storeCalls } from '../support/inbox';
+import { conversationOf, storeCalls } from '../support/inbox';
 import { testPorts } from '../support/stack';
 import { button, capture, expect, openTab, test } from './fixtures';
 

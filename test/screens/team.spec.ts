@@ -2,8 +2,8 @@ import { playChat } from '../../dev/seed/chat-script';
 import { seedChats } from '../../dev/seed/chats';
 import { KITCHEN_DRAWING } from '../../dev/seed/kitchen-drawing';
 import { NORTHLINE } from '../../dev/seed/plans';
-import { chatHandlers } from '../../functions/src/chat';
 import { chatSteps, recordVideo } from '../e2e/chat-steps';
+import { act } from '../support/actions';
 import { newCompany, testServer } from '../support/company';
 import { testPorts } from '../support/stack';
 import { button, capture, expect, openTab, test } from './fixtures';
@@ -110,7 +110,7 @@ test('the Team tab, a chat with its sheets, and a new group', async ({ openPhone
   await capture(page, 'team-chat-offline');
 
   await chat.composer.fill('And one more thing');
-  await chatHandlers['chat.removeMember'](testServer(), nastya, { chatId, userId: anna.id });
+  await act(nastya, 'chat.removeMember', { chatId, userId: anna.id });
   await page.context().setOffline(false);
   await chat.expectState('Signed copy', 'failed');
   await see(t('chat:lost'));

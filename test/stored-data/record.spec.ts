@@ -37,7 +37,7 @@ test('records what a day leaves in Firestore and on a phone', async ({ openPhone
   await expectRegistered(company, '101');
   await caller.call('101', '+74950000001');
   await button(page, 'Decline').click();
-  await expect.poll(() => company.stored('callRecords')).toMatchObject([{ result: 'declined' }]);
+  await expect.poll(() => company.documents('callRecords')).toMatchObject([{ result: 'declined' }]);
   await chat.open('Boris Lanin');
   await expect(chat.bubble('The oak has arrived')).toBeVisible();
   await (await clientOf(company.admin)).administer('employee.resetPassword', { userId: boris.id });

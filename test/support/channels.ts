@@ -4,7 +4,7 @@ import { outsideCustomer } from '../../dev/channels/outside';
 import { seedChannels } from '../../dev/channels/seed';
 import { channelWebhooks } from '../../dev/channels/webhooks';
 import { functionsUrl, urlOf } from '../../dev/stack/addresses';
-import { all, one } from '../../functions/src/core/documents';
+import { all } from '../../functions/src/core/documents';
 import { conversationIdOf } from '../../functions/src/inbox';
 import { fileKey } from '../../functions/src/media/file-key';
 import { newCompany, testServer } from './company';
@@ -48,7 +48,7 @@ export async function channelCompany() {
   const webhooks = channelWebhooks(ports, companyId);
   await seedChannels(ports, company);
 
-  const stored = async (name: string): Promise<any[]> =>
+  const documents = async (name: string): Promise<any[]> =>
     all(await db.collection(name).where('companyId', '==', companyId).get());
 
   async function askChat(body: object, origin = urlOf(ports.site)) {
@@ -63,11 +63,10 @@ export async function channelCompany() {
 
   return {
     ...company,
-    stored,
+    documents,
     askChat,
     webhooks,
-    messages: async () => (await stored('messages')).sort((a, b) => a.sentAt - b.sentAt),
-    message: async (id: string): Promise<any> => one(await db.doc(`messages/${id}`).get()),
+    messages: async () => (await documents('messages')).sort((a, b) => a.sentAt - b.sentAt),
 
     async post(
       channel: 'email' | 'max',

@@ -1,14 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
-import { employeeActions } from '@schemas/actions';
 import { matchKey } from '@schemas/phone-number';
 import { customerWrites, type CustomerLetter } from '../../dev/seed/customer-writes';
 import { NORTHLINE } from '../../dev/seed/plans';
-import { all, collection, one } from '../../functions/src/core/documents';
-import { parseInput } from '../../functions/src/core/serve-actions';
-import { inboxHandlers } from '../../functions/src/inbox';
-import { supervisorHandlers } from '../../functions/src/supervisor';
+import { all, collection } from '../../functions/src/core/documents';
+import { act } from './actions';
 import { testServer } from './company';
+import { stored } from './stored';
 
 const FIRST_NAMES = ['Alina', 'Galina', 'Inna', 'Ksenia', 'Marina', 'Nina', 'Polina', 'Zoya'];
 const LAST_NAMES = ['Belova', 'Egorova', 'Frolova', 'Kim', 'Novikova', 'Popova', 'Tarasova'];
@@ -36,12 +34,6 @@ export const customerSays = (company: { id: string }, letter: Partial<CustomerLe
     ...letter,
   });
 
-/** Runs an action's handler in this process, which spares a sign-in. A refusal throws its reason. */
-export async function act(employee, action: string, input: unknown, server = testServer()) {
-  const handler = { ...inboxHandlers, ...supervisorHandlers }[action];
-  return handler(server, employee, parseInput(employeeActions[action].input, input));
-}
-
 /** A new conversation that is private to an employee. */
 export async function conversationOf(employee, letter: Partial<CustomerLetter> = {}) {
   const written = await customerSays({ id: employee.companyId }, letter);
@@ -49,14 +41,8 @@ export async function conversationOf(employee, letter: Partial<CustomerLetter> =
   return written;
 }
 
-export const storedConversation = async (id: string) =>
-  one(await collection(testServer().db, 'clientConversations').doc(id).get());
-
-export const storedCustomer = async (id: string) =>
-  one(await collection(testServer().db, 'customers').doc(id).get());
-
 export async function closeAs(employee, conversationId: string) {
-  const { previewAt } = await storedConversation(conversationId);
+  const { previewAt } = await stored('clientConversations', conversationId);
   await act(employee, 'inbox.close', { conversationId, seenAt: previewAt });
 }
 

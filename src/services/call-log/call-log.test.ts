@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { callReportSchema, isMissed, leavesRow } from '@schemas/call-record';
-import { phoneParts } from '../../../test/support/phone-parts';
+import { testAccount } from '../../../test/support/account';
 import { startCallLog } from './call-log';
 import { outcomeOf } from './outcome';
 import { mergeRows, PAGE_SIZE } from './rows';
@@ -46,7 +46,7 @@ function fakeServer(calls = []) {
 }
 
 async function open(server, options = {}, filter: 'all' | 'missed' = 'all') {
-  const phone = phoneParts(options);
+  const phone = testAccount(options);
   const watch = phone.network.getState().online ? server.watch : () => () => {};
   const log = startCallLog(phone, { report: server.report, watch });
   const list = log.open(filter);

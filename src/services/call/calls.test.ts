@@ -1,8 +1,8 @@
 import { setImmediate as settle } from 'node:timers/promises';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
+import { testAccount } from '../../../test/support/account';
 import { modelEngine } from '../../../test/support/model-engine';
-import { phoneParts } from '../../../test/support/phone-parts';
 import { startCallLog } from '../call-log/call-log';
 import { startCalls } from './calls';
 import { endAllCalls } from './end-all-calls';
@@ -10,7 +10,7 @@ import { isRinging, liveCalls } from './state';
 import { endingOf, gradeOf, statusOf } from './status';
 
 function startApp(model = modelEngine(), { storage, ...overrides }: any = {}) {
-  const phone = phoneParts({ storage, online: false });
+  const phone = testAccount({ storage, online: false });
   let deliver;
   const calls = startCalls({
     engine: model.engine,

@@ -1,5 +1,5 @@
 import { expect, it, vi } from 'vitest';
-import { chatAccount } from '../../../test/support/chat-account';
+import { testAccount } from '../../../test/support/account';
 import { startOutbox } from '../outbox/outbox';
 import { startDrafts } from './drafts';
 
@@ -8,7 +8,7 @@ const chat = { kind: 'team', conversationId: 'chat' } as const;
 const picked = (sizeBytes) => ({ uri: 'picker://1', name: 'plan.pdf', sizeBytes });
 
 function start(storage?) {
-  const account = chatAccount({ storage, online: false });
+  const account = testAccount({ storage, online: false });
   const files = new Set();
   const unsentFiles = {
     keep: async ({ id }) => files.add(id),

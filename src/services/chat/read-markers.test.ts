@@ -1,10 +1,10 @@
 import { expect, it, vi } from 'vitest';
-import { chatAccount } from '../../../test/support/chat-account';
+import { testAccount } from '../../../test/support/account';
 import { firstUnread, startReadMarkers, unreadIn, unreadStartsEarlier } from './read-markers';
 
 it('clears a count offline at once, and tells the server after a restart', async () => {
   const chat: any = { id: 'chat', lastMessageAt: 50, unread: { anna: 3 } };
-  const [account, perform] = [chatAccount({ online: false }), vi.fn(async () => {})];
+  const [account, perform] = [testAccount({ online: false }), vi.fn(async () => {})];
   const markers = startReadMarkers({ ...account, perform } as any);
   markers.markRead('chat', 50);
   expect(unreadIn(chat, 'anna', markers.seen.getState())).toBe(0);
@@ -12,7 +12,7 @@ it('clears a count offline at once, and tells the server after a restart', async
   await account.saved.close();
 
   const restarted = startReadMarkers({
-    ...chatAccount({ storage: account.storage }),
+    ...testAccount({ storage: account.storage }),
     perform,
   } as any);
   await restarted.report();

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
-import { chatAccount } from '../../../test/support/chat-account';
+import { testAccount } from '../../../test/support/account';
 import { followTypists, reportTyping } from './typing';
 
 beforeEach(() => void vi.useFakeTimers());
@@ -8,7 +8,7 @@ afterEach(() => void vi.useRealTimers());
 
 it('shows a colleague as typing from their report until they send or fall silent', () => {
   const store = createStore<any>(() => ({ items: [], source: 'none' }));
-  const typists = followTypists(chatAccount(), { store });
+  const typists = followTypists(testAccount(), { store });
   const after = (typing) => {
     store.setState({ source: 'server', items: [{ id: 'chat', typing }] });
     return typists.getState().chat ?? [];
@@ -22,7 +22,7 @@ it('shows a colleague as typing from their report until they send or fall silent
 
 it('reports a minute of typing ten times', () => {
   const [store, perform] = [createStore<any>(() => ({})), vi.fn(async () => {})];
-  reportTyping({ ...chatAccount(), perform } as any, { store }, 'chat');
+  reportTyping({ ...testAccount(), perform } as any, { store }, 'chat');
   for (let keys = 1; keys <= 300; keys++) {
     store.setState({ chat: { text: 'x'.repeat(keys) } });
     vi.advanceTimersByTime(200);

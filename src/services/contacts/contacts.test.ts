@@ -1,7 +1,7 @@
 import { setImmediate as settle } from 'node:timers/promises';
 import { expect, test, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
-import { phoneParts } from '../../../test/support/phone-parts';
+import { testAccount } from '../../../test/support/account';
 import { showCallerNames } from '../call/caller-names';
 import { NO_CALLS } from '../call/state';
 import { nameOf, startContacts } from './contacts';
@@ -19,7 +19,7 @@ const COLLEAGUES = [
 ];
 
 function start() {
-  const phone = phoneParts();
+  const phone = testAccount();
   const permissions: any = { store: createStore(() => ({ contacts: 'granted' })) };
   const readAll = vi.fn(async () => ENTRIES);
   const platform = { foreground: phone.foreground, addressBook: { readAll } };

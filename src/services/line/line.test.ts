@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
+import { testAccount } from '../../../test/support/account';
 import { modelEngine } from '../../../test/support/model-engine';
-import { phoneParts } from '../../../test/support/phone-parts';
 import { startLine } from './line';
 import { pauseEnd } from './pause-choices';
 import { LINE_SCHEDULE } from './schedule';
@@ -21,7 +21,7 @@ async function start({
   id = 'anna',
   model = modelEngine(),
 }: any = {}) {
-  const phone = phoneParts({ storage: before?.storage, online });
+  const phone = testAccount({ storage: before?.storage, online });
   const vault = before?.vault ?? new Map();
   const secrets = {
     read: vi.fn(async (key) => vault.get(key) ?? null),

@@ -1,7 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
 import { createI18n } from '@/lib/i18n';
-import { chatAccount } from '../../../test/support/chat-account';
+import { testAccount } from '../../../test/support/account';
 import { startNotices } from './notices';
 import { raiseTeamNotices } from './team-notices';
 
@@ -10,7 +10,7 @@ const notice = { type: 'message', userId: 'anna', kind: 'team', conversationId: 
 function start({ gateway }) {
   const phone: any = { shown: [], inFront: true, dismiss: vi.fn(async () => {}) };
   const account: any = {
-    ...chatAccount(),
+    ...testAccount(),
     i18n: createI18n('ru'),
     settings: { store: createStore(() => ({ language: 'ru' })) },
     platform: {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { afterEach, expect, it, vi } from 'vitest';
-import { chatAccount, newMessage } from '../../../test/support/chat-account';
+import { testAccount } from '../../../test/support/account';
+import { newMessage } from '../../../test/support/new-message';
 import { startOutbox } from './outbox';
 
 const fate = fc.record({
@@ -43,11 +44,11 @@ function world(fates) {
     outbox.store.subscribe(() => failed().forEach(({ text }) => everFailed.add(text)));
     function restart() {
       account.kill();
-      return boot(chatAccount({ storage: account.storage, ...account.network.getState() }));
+      return boot(testAccount({ storage: account.storage, ...account.network.getState() }));
     }
     return { account, outbox, failed, restart };
   }
-  return { server, everFailed, phone: boot(chatAccount()) };
+  return { server, everFailed, phone: boot(testAccount()) };
 }
 
 afterEach(() => void vi.useRealTimers());

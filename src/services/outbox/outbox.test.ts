@@ -1,13 +1,14 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { RefusalError } from '@/api-client/refusal-error';
-import { chatAccount, newMessage } from '../../../test/support/chat-account';
+import { testAccount } from '../../../test/support/account';
+import { newMessage } from '../../../test/support/new-message';
 import { startOutbox } from './outbox';
 
 const never = () => new Promise<never>(() => {});
 const refused = (reason) => () => Promise.reject(new RefusalError({ reason }));
 const wait = (seconds = 0) => vi.advanceTimersByTimeAsync(seconds * 1000);
 
-function start(account = chatAccount()) {
+function start(account = testAccount()) {
   const arrived = [];
   const courier = {
     deliver: vi.fn(async ({ id }) => void arrived.push(id)),
@@ -36,7 +37,7 @@ describe('a message', () => {
   });
 
   it('stays pending offline however long, and the queue goes out in order on reconnect', async () => {
-    const { outbox, arrived, states, setOnline } = start(chatAccount({ online: false }));
+    const { outbox, arrived, states, setOnline } = start(testAccount({ online: false }));
     for (const id of 'cab') await outbox.send(newMessage(id, { withFile: id === 'a' }));
     await wait(86_400);
     expect(states()).toEqual(['c pending', 'a pending', 'b pending']);
@@ -102,7 +103,7 @@ describe('a message', () => {
   });
 
   it('takes the caches’ room on a full phone, and is refused unsent when that is not enough', async () => {
-    const { account, courier, outbox, states, setOnline } = start(chatAccount({ online: false }));
+    const { account, courier, outbox, states, setOnline } = start(testAccount({ online: false }));
     account.storage.capacity = 300;
     await account.saved.cache.write('list', 'x'.repeat(250));
     await outbox.send(newMessage('a'));

@@ -1,9 +1,9 @@
 import { expect, it, vi } from 'vitest';
-import { chatAccount } from '../../../test/support/chat-account';
+import { testAccount } from '../../../test/support/account';
 import { createSettings } from './settings';
 
 it('drops the caches to save a setting on a full phone', async () => {
-  const { storage, saved } = chatAccount({ online: false });
+  const { storage, saved } = testAccount({ online: false });
   await saved.cache.write('team-chats', ['a copy']);
   vi.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('disk is full'));
   await createSettings(storage, 'en').change({ theme: 'dark' });
