@@ -64,6 +64,7 @@ export type EndReason =
   | 'declined'
   /** An incoming call met a paused line, or a line with two calls already. */
   | 'turned-away'
+  /** Another phone took the call, or its caller lost the connection and placed it again. */
   | 'answered-elsewhere'
   /** A ring or INVITE deadline passed, or the far end timed out (408). */
   | 'no-answer'

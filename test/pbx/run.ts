@@ -3,9 +3,11 @@ import { availableParallelism } from 'node:os';
 import { describe, it } from 'node:test';
 import { CONTRACT_CASES } from '../engine-contract';
 import { ACCOUNT_CASES } from './cases/account-cases';
+import { LOST_OFFER_CASES } from './cases/lost-offer-cases';
 import { NETWORK_CASES } from './cases/network-cases';
 import { PBX_CASES } from './cases/pbx-cases';
 import { RANDOM_CASES } from './cases/random-cases';
+import { REDIAL_CASES } from './cases/redial-cases';
 import { REFERRAL_CASES } from './cases/referral-cases';
 import { SECURITY_CASES } from './cases/security-cases';
 import { SHADE_CASES } from './cases/shade-cases';
@@ -19,7 +21,9 @@ import { CALL_KIT_CASES } from './swift/call-kit-cases';
 
 const CASES = [
   ...RANDOM_CASES,
+  ...LOST_OFFER_CASES,
   ...NETWORK_CASES,
+  ...REDIAL_CASES,
   ...REFERRAL_CASES,
   ...CONTRACT_CASES,
   ...PBX_CASES,

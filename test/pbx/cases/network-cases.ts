@@ -2,14 +2,8 @@ import assert from 'node:assert/strict';
 import { Phone, reaches } from '../../engine-contract/phone';
 import { announcedCall, conversation, hearEachOther, pair } from '../../engine-contract/steps';
 import { until } from '../../engine-contract/until';
-import type { LabCase, LabHarness } from '../harness';
-
-/** Returns once the engine has begun to register from the new address. */
-async function roam({ lab, engine }: LabHarness, phone: Phone): Promise<void> {
-  lab.network.changePhoneAddress();
-  phone.changeNetwork();
-  await engine.snapshot();
-}
+import type { LabCase } from '../harness';
+import { roam } from './steps';
 
 export const NETWORK_CASES: LabCase[] = [
   {
@@ -68,21 +62,6 @@ export const NETWORK_CASES: LabCase[] = [
       const { id } = await phone.call({ phase: 'offered' });
       await roam(harness, phone);
       phone.answer(id);
-      await phone.call({ id, phase: 'connected' });
-      await hearEachOther(harness, farEnd);
-    },
-  },
-  {
-    title: 'an outgoing call that is still ringing survives a change of address',
-    async run(harness) {
-      const { phone, farEnd } = await pair(harness);
-      const id = phone.dial(farEnd.number);
-      await phone.call({ id, phase: 'ringback' });
-      const since = performance.now();
-      await roam(harness, phone);
-      await until('the call to be offered again', () => harness.pbx.logged('ringing', since)[0]);
-      await reaches(farEnd, 'ringing');
-      await farEnd.answer();
       await phone.call({ id, phase: 'connected' });
       await hearEachOther(harness, farEnd);
     },

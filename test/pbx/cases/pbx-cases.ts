@@ -1,20 +1,11 @@
 import assert from 'node:assert/strict';
-import { pbxEventSchema } from '@schemas/pbx-event';
 import { Phone, reaches } from '../../engine-contract/phone';
 import { announcedCall, hearEachOther, pair } from '../../engine-contract/steps';
 import { until } from '../../engine-contract/until';
-import type { LabCase, LabHarness } from '../harness';
+import type { LabCase } from '../harness';
 import { PHONE_EXTENSION } from '../lab/kamailio';
 import { BARESIP } from '../lab/peer-kinds';
-
-async function assertNotices({ pbx }: LabHarness, id: string, events: string[]): Promise<void> {
-  const posted = async (): Promise<string[]> =>
-    (await pbx.notices())
-      .map((notice) => pbxEventSchema.parse(notice))
-      .flatMap(({ callId, event }) => (callId === id ? event : []));
-  await until('the last notice', async () => (await posted()).includes('ended'));
-  assert.deepEqual(await posted(), events);
-}
+import { assertNotices } from './steps';
 
 export const PBX_CASES: LabCase[] = [
   {
@@ -29,7 +20,7 @@ export const PBX_CASES: LabCase[] = [
       await hearEachOther(harness, farEnd);
       phone.hangUp(incoming);
       await reaches(farEnd, 'idle');
-      await assertNotices(harness, incoming, ['incoming', 'answered', 'ended']);
+      await assertNotices(harness, incoming, ['incoming 101', 'answered 101', 'ended 101']);
 
       const outgoing = await phone.talkTo(farEnd);
       await hearEachOther(harness, farEnd);
@@ -61,7 +52,7 @@ export const PBX_CASES: LabCase[] = [
       const goneId = await announcedCall(harness, gone);
       const lastId = await announcedCall(harness, last);
       await gone.hangUp();
-      await assertNotices(harness, goneId, ['incoming', 'ended']);
+      await assertNotices(harness, goneId, ['incoming 101', 'ended 101']);
 
       const phone = await Phone.registered(harness);
       await phone.call({ id: firstId, phase: 'offered' });

@@ -14,8 +14,11 @@ const EXTENSIONS = [PHONE_EXTENSION, '102', '103', '104'];
 const TLS_PORT = 5061;
 const WEBHOOK = { port: '8080', secret: 'lab-secret' };
 
-const LOG_EXPIRY = `event_route[core:pre-routing] {
+const EXTRA_LOGS = `event_route[core:pre-routing] {
   if (is_method("REGISTER")) xnotice("expiry of $fU: $expires(max)\\n");
+}
+reply_route {
+  if ($rs == 200 && $rm == "INVITE") xnotice("accepted offer $cs\\n");
 }
 `;
 
@@ -80,7 +83,7 @@ export class Kamailio implements Pbx {
     );
     writeFileSync(
       this.file('extensions.cfg'),
-      `event_route[htable:mod-init] {${passwords.join('')}}\n${LOG_EXPIRY}`,
+      `event_route[htable:mod-init] {${passwords.join('')}}\n${EXTRA_LOGS}`,
     );
     copyFileSync(path.join(ROOT, 'docs/examples/kamailio.cfg'), this.file('kamailio.cfg'));
   }

@@ -59,8 +59,13 @@ export class Network {
 
   /** Drops the packets that match an nftables rule on arrival, so that no sender sees an error. */
   drop(rule: string, sides = SIDES): void {
-    const table = `table inet faults { chain arriving { type filter hook input priority 0; ${rule} drop; }; }`;
+    const table = `table inet faults { chain arriving { type filter hook input priority 0; ${rule} counter drop; }; }`;
     for (const side of sides) this.nft(side, table);
+  }
+
+  /** Whether a packet has been dropped since the last `heal`. */
+  hasDropped(side: Side): boolean {
+    return /counter packets [1-9]/.test(this.nft(side, 'list ruleset'));
   }
 
   heal(): void {
@@ -87,7 +92,7 @@ export class Network {
     execFileSync('ip', ['-n', this.namespace(side), '-batch', '-'], { input: commands.join('\n') });
   }
 
-  private nft(side: Side, command: string): void {
-    execFileSync('ip', ['netns', 'exec', this.namespace(side), 'nft', command]);
+  private nft(side: Side, command: string): string {
+    return execFileSync('ip', ['netns', 'exec', this.namespace(side), 'nft', command]).toString();
   }
 }
