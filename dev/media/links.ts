@@ -8,9 +8,11 @@ export interface Permit {
   key: string;
   detail: string;
   expires: string;
+  /** `*` allows an upload to an empty key only. It is signed, so the header cannot be left out. */
+  ifNoneMatch: string;
 }
 
-export function sign({ method, key, detail, expires }: Permit): string {
-  const signed = JSON.stringify([method, key, detail, expires]);
+export function sign({ method, key, detail, expires, ifNoneMatch }: Permit): string {
+  const signed = JSON.stringify([method, key, detail, expires, ifNoneMatch]);
   return createHmac('sha256', SECRET).update(signed).digest('base64url');
 }

@@ -21,7 +21,8 @@ afterAll(async () => {
 
 // Node has no XMLHttpRequest. The browser tests upload through the real one.
 const phone = blobMediaStore(async (body, { grant, signal, onProgress }) => {
-  const { status } = await fetch(grant.uploadUrl, { method: 'PUT', body, signal });
+  const { uploadUrl, headers } = grant;
+  const { status } = await fetch(uploadUrl, { method: 'PUT', headers, body, signal });
   onProgress(body.size);
   return status;
 });

@@ -8,9 +8,9 @@ const LINK_LIFE_MS = 15 * 60_000;
 export function localServerMediaStore(ports: Pick<Ports, 'media'>): ServerMediaStore {
   const addressOf = (key: string): string => `${urlOf(ports.media)}/${key}`;
 
-  function link(method: string, key: string, detail = ''): string {
+  function link(method: string, key: string, detail = '', ifNoneMatch = ''): string {
     const expires = String(Date.now() + LINK_LIFE_MS);
-    const signature = sign({ method, key, detail, expires });
+    const signature = sign({ method, key, detail, expires, ifNoneMatch });
     return `${addressOf(key)}?${new URLSearchParams({ detail, expires, signature })}`;
   }
 
@@ -21,8 +21,8 @@ export function localServerMediaStore(ports: Pick<Ports, 'media'>): ServerMediaS
 
   return {
     grantUpload: async (key, sizeBytes) => ({
-      uploadUrl: link('PUT', key, String(sizeBytes)),
-      headers: {},
+      uploadUrl: link('PUT', key, String(sizeBytes), '*'),
+      headers: { 'If-None-Match': '*' },
       url: addressOf(key),
     }),
     readLink: async (key, name) => link('GET', key, name),

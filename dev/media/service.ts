@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, rename, rm } from 'node:fs/promises';
+import { link, mkdir, rename, rm } from 'node:fs/promises';
 import { createServer, type Server } from 'node:http';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -16,20 +16,22 @@ const CORS = {
   'Access-Control-Allow-Headers': '*',
 };
 
-function permitOf({ method, path: address, query }: Request): Permit | null {
+function permitOf({ method, path: address, query, headers }: Request): Permit | null {
   const [detail, expires] = [String(query.detail), String(query.expires)];
-  const permit = { method, key: address.slice(1), detail, expires };
+  const ifNoneMatch = (method === 'PUT' && headers['if-none-match']) || '';
+  const permit = { method, key: address.slice(1), detail, expires, ifNoneMatch };
   const isKey = /^[\w-]+(\/[\w-]+)*$/.test(permit.key);
   return isKey && query.signature === sign(permit) && Number(expires) > Date.now() ? permit : null;
 }
 
 /** An upload that breaks off leaves nothing under its key. */
-async function receive(request: Request, file: string): Promise<void> {
+async function receive(request: Request, file: string, { ifNoneMatch }: Permit): Promise<void> {
   const partial = `${file}.${randomUUID()}`;
   await mkdir(path.dirname(file), { recursive: true });
   try {
     await pipeline(request, createWriteStream(partial));
-    await rename(partial, file);
+    // A hard link fails where a file already is, which a rename would replace.
+    await (ifNoneMatch ? link : rename)(partial, file);
   } finally {
     await rm(partial, { force: true });
   }
@@ -56,9 +58,9 @@ function createMediaServer(root: string): Server {
       return answer(204);
     }
     if (request.get('Content-Length') !== permit.detail) return answer(413);
-    await receive(request, file).then(
+    await receive(request, file, permit).then(
       () => answer(204),
-      () => answer(500),
+      ({ code }: NodeJS.ErrnoException) => answer(code === 'EEXIST' ? 412 : 500),
     );
   });
   return createServer(app);

@@ -15,7 +15,7 @@ import { createServer, type ServerParts } from './core/server';
 import { settleAll } from './core/settle-all';
 import { adminHandlers, employeeHandlers } from './handlers';
 import { sweepInbox } from './inbox';
-import { sweepUploads } from './media/open-uploads';
+import { sweepUploads } from './media/unsent-uploads';
 import { createStandingFunction } from './session/standing';
 
 type FunctionName =

@@ -48,8 +48,18 @@ export function testMediaContract({ server, phone, writeLocal, readLocal }: Medi
     expect(digest(await readLocal(await get('big')))).toBe(digest(bytes));
   }, 300_000);
 
-  test('an upload can be repeated, and an empty file is a file', async () => {
-    await upload('empty', Buffer.alloc(0));
+  test('a grant cannot replace a stored file, with its headers or without', async () => {
+    const { uploadUrl, headers } = await server().grantUpload(`${folder}/price`, 3);
+    await fetch(uploadUrl, { method: 'PUT', headers, body: Buffer.from('100') });
+    for (const sent of [headers, {}]) {
+      await fetch(uploadUrl, { method: 'PUT', headers: sent, body: Buffer.from('999') });
+    }
+    expect(String(await server().read(`${folder}/price`))).toBe('100');
+  });
+
+  test('an upload can start over once its key is deleted, and an empty file is a file', async () => {
+    await upload('empty', Buffer.from('first'));
+    await server().delete(`${folder}/empty`);
     await upload('empty', Buffer.alloc(0));
     expect(await server().read(`${folder}/empty`)).toHaveLength(0);
   });

@@ -4,9 +4,10 @@ import { createMessage } from '@/api-client/messages';
 import { createCourier } from '@/services/outbox/courier';
 import { counted, playChat, say } from '../../dev/seed/chat-script';
 import { customerWrites } from '../../dev/seed/customer-writes';
+import { ingest } from '../../functions/src/channels/ingest';
 import { afterTeamMessage, eraseChatData } from '../../functions/src/chat';
-import { sweepUploads } from '../../functions/src/media/open-uploads';
 import { fileKey } from '../../functions/src/media/file-key';
+import { sweepUploads } from '../../functions/src/media/unsent-uploads';
 import { act, refusal } from '../support/actions';
 import { clientOf } from '../support/client';
 import { newCompany, testServer } from '../support/company';
@@ -26,11 +27,11 @@ beforeEach(async () => {
   } = await newCompany());
 });
 
-async function post(author, conversationId, attachment, kind: any = 'team') {
+async function post(author, conversationId, attached, kind: any = 'team') {
   const message = {
     ...newMessage(randomUUID(), { conversationId }),
     kind,
-    attachments: [attachment],
+    attachments: [attached].flat(),
   };
   await createMessage(
     (await clientOf(author)).backend,
@@ -82,6 +83,16 @@ const openUploadsIn = async ({ conversationId }) =>
   (await server.db.collection('openUploads').where('conversationId', '==', conversationId).get())
     .docs;
 
+async function contentOf(place, fileId) {
+  const origin = { ...place, companyId, authorType: 'employee', authorId: anna.id };
+  return (await server.media.read(fileKey(origin, fileId)))?.toString();
+}
+
+async function age(uploads) {
+  const grantedAt = new Date(Date.now() - 31 * 86_400_000);
+  for (const entry of uploads) await entry.ref.set({ ...entry.data(), grantedAt });
+}
+
 it.each(['team', 'client'])(
   'lets a %s file be uploaded again only until it is sent',
   async (kind) => {
@@ -90,11 +101,19 @@ it.each(['team', 'client'])(
         ? await playChat(server, { members: [anna, boris] })
         : (await conversationOf(anna)).conversationId;
     const place = { kind, conversationId };
-    await upload(place, 'f1', '100');
+    await upload(place, 'f1', '099');
+    const spare = await act(anna, 'chat.grantUpload', { ...place, fileId: 'f1', sizeBytes: 3 });
     const attachment: any = await upload(place, 'f1', '100');
-    const id = await post(anna, conversationId, attachment, kind);
-    await expect.poll(async () => (await openUploadsIn(place)).length, { timeout: 60_000 }).toBe(0);
+    const id = await post(anna, conversationId, [attachment, { ...attachment, id: 'late' }], kind);
     expect(await refusal(upload(place, 'f1', '999'))).toBe('forbidden');
+    await expect.poll(async () => (await openUploadsIn(place)).length, { timeout: 60_000 }).toBe(0);
+
+    await fetch(spare.uploadUrl, { method: 'PUT', headers: spare.headers, body: '999' });
+    await upload(place, 'late', '100');
+    for (const fileId of ['f1', 'late']) {
+      expect(await refusal(upload(place, fileId, '999'))).toBe('forbidden');
+      expect(await contentOf(place, fileId)).toBe('100');
+    }
 
     // A phone that never heard of the arrival takes the refusal for what it is.
     const { backend, perform } = await clientOf(anna);
@@ -115,19 +134,41 @@ it('deletes an upload that stayed unsent for a month, and never one that a messa
   const opened = await openUploadsIn(place);
   await counted(server, await post(anna, place.conversationId, sent));
   // This also reopens the sent one, as if its trigger had never run.
-  const grantedAt = new Date(Date.now() - 31 * 86_400_000);
-  for (const entry of opened) await entry.ref.set({ ...entry.data(), grantedAt });
+  await age(opened);
   await upload(place, 'resumed', 'c');
 
   await sweepUploads(server);
-  const origin = { ...place, companyId, authorType: 'employee', authorId: anna.id } as const;
-  const stored = async (id) => (await server.media.read(fileKey(origin, id)))?.toString();
-  expect(await Promise.all(['sent', 'cancelled', 'resumed'].map(stored))).toEqual([
-    'a',
-    undefined,
-    'c',
-  ]);
+  const left = ['sent', 'cancelled', 'resumed'].map((fileId) => contentOf(place, fileId));
+  expect(await Promise.all(left)).toEqual(['a', undefined, 'c']);
   expect(await openUploadsIn(place)).toHaveLength(1);
+});
+
+it('deletes a visitor’s file that reached the store but never its message', async () => {
+  const keys = [];
+  async function put(key, bytes) {
+    const url = await server.media.put(key, bytes);
+    if (keys.push(key) > 1) throw new Error('The answer was lost');
+    return url;
+  }
+  const files = ['a', 'b'].map((name) => ({ name, mimeType: '', bytes: Buffer.from(name) }));
+  const from = { companyId, channel: 'web', address: 'v1' } as const;
+  const media = { ...server.media, put };
+  await expect(
+    ingest({ ...server, media }, { from, key: 'k', name: '', text: '', files }),
+  ).rejects.toMatchObject({ status: 503 });
+
+  await age(await openUploadsIn(await visitorWrites()));
+  await sweepUploads(server);
+  expect(await Promise.all(keys.map(server.media.read))).toEqual([Buffer.from('a'), null]);
+});
+
+it('erases what a person uploaded for a customer and never sent, and keeps what they did send', async () => {
+  const place = { kind: 'client', conversationId: (await conversationOf(anna)).conversationId };
+  await upload(place, 'cancelled', 'a');
+  await post(anna, place.conversationId, await upload(place, 'sent', 'b'), 'client');
+  await eraseChatData(server, anna);
+  const left = ['cancelled', 'sent'].map((fileId) => contentOf(place, fileId));
+  expect(await Promise.all(left)).toEqual([undefined, 'b']);
 });
 
 it('gives a chat’s file to its members alone, even if a message elsewhere names it', async () => {

@@ -79,6 +79,7 @@ const SERVER_ONLY = [
   'channelLinks',
   'channelProblems',
   'channelSettings',
+  'closedUploads',
   'companies',
   'customerContacts',
   'deliveryQueues',

@@ -4,7 +4,7 @@ import type { TeamChat } from '@schemas/team-chat';
 import type { User } from '@schemas/user';
 import { all, collection } from '../core/documents';
 import type { Server } from '../core/server';
-import { teamFolderOf } from '../media/file-key';
+import { eraseFiles } from '../media/unsent-uploads';
 import { chatPreviewOf } from './after-message';
 import { changeChat, without, withoutMember, type ChatChange } from './change-chat';
 import { countedAfter, messageIndex } from './message-index';
@@ -86,11 +86,11 @@ async function eraseFromChats(db: Firestore, userId: string): Promise<void> {
 
 /** Erases a person's team messages, files, quotes, previews, reactions and markers. Repeatable. */
 export async function eraseChatData(
-  { db, media }: Server,
-  { id, companyId }: Pick<User, 'id' | 'companyId'>,
+  server: Server,
+  person: Pick<User, 'id' | 'companyId'>,
 ): Promise<void> {
-  await eraseMessages(db, id);
-  await eraseReactions(db, id);
-  await eraseFromChats(db, id);
-  await media?.delete(teamFolderOf(companyId, id));
+  await eraseMessages(server.db, person.id);
+  await eraseReactions(server.db, person.id);
+  await eraseFromChats(server.db, person.id);
+  await eraseFiles(server, person);
 }

@@ -1,5 +1,6 @@
 import { idSchema } from '@schemas/document';
 import type { Message } from '@schemas/message';
+import type { User } from '@schemas/user';
 
 type Author = { authorType: 'customer' } | Pick<Message, 'authorType' | 'authorId'>;
 
@@ -19,7 +20,10 @@ export function fileKey(
   return pathOf(message.companyId, message.kind, owner, message.conversationId, fileId);
 }
 
-/** Holds all that an employee uploaded for team chats, sent or not. */
-export function teamFolderOf(companyId: string, userId: string): string {
-  return pathOf(companyId, 'team', userId);
+/** Holds all that an employee uploaded for team chats, or for customers, sent or not. */
+export function folderOf(
+  { id, companyId }: Pick<User, 'id' | 'companyId'>,
+  kind: Message['kind'],
+): string {
+  return pathOf(companyId, kind, id);
 }

@@ -4,7 +4,7 @@ import { requireReadableMessage, requireWriter } from '../chat/access';
 import { refuse } from '../core/refuse';
 import type { Handlers } from '../core/serve-actions';
 import { fileKey } from './file-key';
-import { openUpload } from './open-uploads';
+import { makeRoomFor } from './open-uploads';
 
 export type MediaActions = Pick<typeof chatActions, 'chat.grantUpload' | 'chat.fileLink'>;
 
@@ -18,7 +18,7 @@ export const mediaHandlers: Handlers<MediaActions, User> = {
       authorId: user.id,
     } as const;
     const key = fileKey({ ...place, ...author }, fileId);
-    await openUpload(db, media, { ...place, key });
+    await makeRoomFor(db, media, { ...place, key });
     return media.grantUpload(key, sizeBytes);
   },
 

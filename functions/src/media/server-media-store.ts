@@ -5,7 +5,10 @@ import type { UploadGrant } from '@schemas/message';
  * A key is a path of ids, made by `fileKey`. Nothing may be readable without a link.
  */
 export interface ServerMediaStore {
-  /** Lets its holder upload this key, with exactly this size, for a short time. */
+  /**
+   * Lets its holder upload this key, with exactly this size, for a short time, and only while
+   * nothing is stored under it: a grant outlives the sending of its message.
+   */
   grantUpload(key: string, sizeBytes: number): Promise<UploadGrant>;
   /** A short-lived address that serves the file as a download called `name`. */
   readLink(key: string, name: string): Promise<string>;
