@@ -47,7 +47,7 @@ export const accountActions = {
   ).returns<Credentials>(),
   'admin.resetPassword': takes(anAdmin).returns<Credentials>(),
   'admin.remove': takes(anAdmin).returns(),
-  /** Ends every session of the caller, this one too. */
+  /** Needs a sign-in of the last minute. Ends every session of the caller, this one too. */
   'admin.changePassword': takes(z.strictObject({ password: ownPasswordSchema })).returns(),
 
   'pbx.save': takes(pbxSettingsSchema).returns(),

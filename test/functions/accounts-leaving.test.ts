@@ -1,6 +1,7 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { fetchStanding, fetchUser } from '@/api-client/users';
 import { sweepAccounts } from '../../functions/src/accounts';
+import { requireAdmin } from '../../functions/src/core/callers';
 import { act } from '../support/actions';
 import { clientOf } from '../support/client';
 import { newCompany, testServer } from '../support/company';
@@ -152,13 +153,27 @@ describe('administrators', () => {
     await expect(first.administer('admin.changePassword', { password: 'short' })).rejects.toThrow(
       'invalid: password',
     );
-    await first.administer('admin.changePassword', { password: 'a longer password' });
+    const fresh = await clientOf(admin);
+    await fresh.administer('admin.changePassword', { password: 'a longer password' });
 
     for (const old of [first, second])
       await expect(old.administer('admin.list')).rejects.toThrow('expired');
     for (const credentials of [reset, { ...admin, password: 'a longer password' }]) {
       expect(await (await clientOf(credentials)).administer('admin.list')).toHaveLength(2);
     }
+  });
+
+  it('get no new password of their own from a session that was left open', async () => {
+    const { admin } = await newCompany({});
+    const token = { auth_time: Math.floor(Date.now() / 1000) - 90 };
+    const caller = await requireAdmin(testServer(), { uid: admin.id, token } as any);
+    for (const [action, input] of Object.entries({
+      'admin.changePassword': { password: 'a longer password' },
+      'admin.resetPassword': { adminId: admin.id },
+    })) {
+      await expect(act(caller, action, input)).rejects.toThrow('current-password-needed');
+    }
+    await expect(clientOf(admin)).resolves.toBeDefined();
   });
 
   it('remove one another, but never the last one', async () => {

@@ -1,6 +1,7 @@
 import { MAX_ADMINS, type Admin } from '@schemas/company';
 import { FORMAT_VERSION as v } from '@schemas/document';
 import type { Credentials } from '@schemas/login';
+import type { SignedInAdmin } from '../core/callers';
 import { collection } from '../core/documents';
 import { refuse } from '../core/refuse';
 import type { Server } from '../core/server';
@@ -15,6 +16,10 @@ import { audit, type Actor } from './audit';
 import { enrol, LOGIN_IN_USE, requireEnrolled } from './enrol';
 import { changeAccounts } from './follow-ups';
 import { holdValues, takenAmong } from './held-values';
+import { replacePassword } from './passwords';
+
+/** The dashboard signs in with the current password just before it asks. */
+const FRESH_SIGN_IN_MS = 60_000;
 
 export type NewAdmin = Pick<Admin, 'login' | 'displayName'>;
 
@@ -70,4 +75,23 @@ export async function removeAdmin(
     audit(db, tx, admin, 'admin.removed', { subjectId: adminId });
     return [adminId];
   });
+}
+
+/** An open session is not enough: the caller must have just given the current password. */
+export async function changeOwnPassword(
+  directory: Directory,
+  admin: SignedInAdmin,
+  { password }: { password: string },
+): Promise<void> {
+  if (Date.now() - admin.signedInAt > FRESH_SIGN_IN_MS) throw refuse('current-password-needed');
+  await replacePassword(directory, admin, 'admins', admin.id, password);
+}
+
+export function resetOthersPassword(
+  directory: Directory,
+  admin: Admin,
+  { adminId }: { adminId: string },
+): Promise<Credentials> {
+  if (adminId === admin.id) throw refuse('current-password-needed');
+  return replacePassword(directory, admin, 'admins', adminId);
 }

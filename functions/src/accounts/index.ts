@@ -1,9 +1,9 @@
 import type { accountActions } from '@schemas/actions/accounts';
-import type { Admin } from '@schemas/company';
+import type { SignedInAdmin } from '../core/callers';
 import type { Handlers } from '../core/serve-actions';
 import type { Server } from '../core/server';
 import { settleAll } from '../core/settle-all';
-import { createAdmin, removeAdmin } from './admins';
+import { changeOwnPassword, createAdmin, removeAdmin, resetOthersPassword } from './admins';
 import { createEmployee, importEmployees } from './create-employees';
 import { sweepReservations } from './enrol';
 import { sweepFollowUps } from './follow-ups';
@@ -13,7 +13,7 @@ import { issuePbxSecret, savePbx } from './pbx';
 import { updateEmployee } from './update-employee';
 import { listAdmins, listAudit, listEmployees, viewCompany } from './views';
 
-export const accountHandlers: Handlers<typeof accountActions, Admin> = {
+export const accountHandlers: Handlers<typeof accountActions, SignedInAdmin> = {
   'company.get': viewCompany,
 
   'employee.list': listEmployees,
@@ -29,12 +29,9 @@ export const accountHandlers: Handlers<typeof accountActions, Admin> = {
 
   'admin.list': listAdmins,
   'admin.create': createAdmin,
-  'admin.resetPassword': (server, admin, { adminId }) =>
-    replacePassword(server, admin, 'admins', adminId),
+  'admin.resetPassword': resetOthersPassword,
   'admin.remove': removeAdmin,
-  async 'admin.changePassword'(server, admin, { password }) {
-    await replacePassword(server, admin, 'admins', admin.id, password);
-  },
+  'admin.changePassword': changeOwnPassword,
 
   'pbx.save': savePbx,
   'pbx.issueSecret': issuePbxSecret,

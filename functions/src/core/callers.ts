@@ -33,6 +33,12 @@ export function requireEmployee({ db }: Server, signIn: SignIn): Promise<User> {
   return admit(signIn, async (id) => one(await collection(db, 'users').doc(id).get()));
 }
 
-export function requireAdmin({ db }: Server, signIn: SignIn): Promise<Admin> {
-  return admit(signIn, async (id) => one(await collection(db, 'admins').doc(id).get()));
+/** `signedInAt` is when they last gave their password, which refreshing a token does not move. */
+export type SignedInAdmin = Admin & { signedInAt: number };
+
+export async function requireAdmin({ db }: Server, signIn: SignIn): Promise<SignedInAdmin> {
+  const admin = await admit(signIn, async (id) =>
+    one(await collection(db, 'admins').doc(id).get()),
+  );
+  return { ...admin, signedInAt: signIn!.token.auth_time * 1000 };
 }
