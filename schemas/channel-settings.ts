@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isFullAddress } from './mail-address';
 import { mailboxSchema } from './mailbox';
 import { certificatesSchema, hostSchema } from './pbx-settings';
 import { orBlank } from './typed-text';
@@ -50,7 +51,7 @@ const typedNumber = (most: number, reason: string): z.ZodType<number, string> =>
     .transform(Number);
 
 export const emailSettingsSchema = z.strictObject({
-  address: mailboxSchema,
+  address: mailboxSchema.refine(isFullAddress),
   senderName: z.string().trim().min(1).max(100),
   host: hostSchema,
   // Cloud Functions cannot connect to port 25.

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { ClientConversation } from './conversation';
 import type { Language } from './device';
+import { isFullAddress } from './mail-address';
 import { mailboxSchema } from './mailbox';
 import { digitsOf, parseNumber } from './phone-number';
 
@@ -66,12 +67,17 @@ export const customerNameSchema = z.string().trim().max(MAX_NAME_LENGTH);
 export const phoneSchema = pasted.refine(
   (typed) => 'number' in parseNumber(typed) && digitsOf(typed).length >= 3,
 );
-export const emailSchema = pasted.pipe(mailboxSchema);
+const anyEmailSchema = pasted.pipe(mailboxSchema);
+
+/** An address typed on a card. Those that it has may stay: a mail can bring `user@intranet`. */
+export function emailSchema(onCard: string[] = []): z.ZodType<string, string> {
+  return anyEmailSchema.refine((address) => isFullAddress(address) || onCard.includes(address));
+}
 
 /** What an employee can edit. */
 export const cardSchema = z.strictObject({
   name: customerNameSchema,
   phones: z.array(phoneSchema).max(MAX_CONTACTS),
-  emails: z.array(emailSchema).max(MAX_CONTACTS),
+  emails: z.array(anyEmailSchema).max(MAX_CONTACTS),
 });
 export type CustomerCard = z.output<typeof cardSchema>;

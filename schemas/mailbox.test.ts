@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { cardSchema } from './customer';
+import { cardSchema, emailSchema } from './customer';
 import { mailboxSchema } from './mailbox';
 
 test.each(['a@b.example\r\nBcc: c@d.example', 'a@b.example, c@d.example', 'nobody'])(
@@ -14,5 +14,20 @@ test.each(['user@intranet', 'Маша@мебель.рф', "o'neil+shop@example.c
   (sender) => {
     const card = { name: '', phones: [], emails: [mailboxSchema.parse(sender)] };
     expect(cardSchema.parse(card)).toEqual(card);
+    expect(emailSchema(card.emails).parse(sender)).toBe(card.emails[0]);
+  },
+);
+
+test.each(['lena@gmail', 'lena@gmail.', 'lena@.com', 'lena@gmail..com', 'lena@gmail.c'])(
+  '%j cannot be typed on a card',
+  (typed) => {
+    expect(emailSchema(['user@intranet']).safeParse(typed).success).toBe(false);
+  },
+);
+
+test.each(['маша@мебель.рф', 'masha@mail.example.xn--p1ai'])(
+  '%j can be typed on a card',
+  (typed) => {
+    expect(emailSchema().parse(typed)).toBe(typed);
   },
 );

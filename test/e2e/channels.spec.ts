@@ -68,6 +68,12 @@ test('the website chat carries files, replies and reactions both ways, and has i
   await site.goto(demoSiteUrl(testPorts(), company.id));
   await button(site, 'Open chat').click();
   await site.getByLabel('Name (optional)').fill('Lena Vetrova');
+  const address = site.getByLabel('E-mail (optional)');
+  await address.fill('lena@post');
+  await address.blur();
+  await expect(address).toHaveAccessibleDescription('Enter an address such as name@example.com');
+  await address.fill('lena@post.example');
+  await expect(address).toHaveAccessibleDescription('');
   const [chooser] = await Promise.all([
     site.waitForEvent('filechooser'),
     button(site, 'Attach files').click(),

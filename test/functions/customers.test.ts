@@ -80,6 +80,19 @@ it('keeps a number or an address on one card, and names the field', async () => 
   });
 });
 
+it('takes an address without a full domain only from a mail, and keeps it through an edit', async () => {
+  await expect(create({ emails: ['ok@example.com', 'lena@gmail'] })).rejects.toMatchObject({
+    details: { reason: 'invalid', field: 'emails.1' },
+  });
+  const { customerId } = await mailFrom('user@intranet');
+  const pretended = { name: '', phones: [], emails: ['user@intranet', 'lena@gmail'] };
+  await edit(customerId, { name: 'Ivan' }, pretended);
+  expect(await stored('customers', customerId)).toMatchObject({
+    name: 'Ivan',
+    emails: ['user@intranet'],
+  });
+});
+
 it('keeps calls between colleagues off every card', async () => {
   const internal = await storeCalls(anna, [{ remoteNumber: boris.extension }]);
   await expect(create({ phones: ['5550009', '1-02'] })).rejects.toMatchObject({
@@ -118,6 +131,13 @@ it('never joins a visitor and a mail sender by what the visitor typed, in either
     emails: [],
     claimedEmails: ['known@example.com'],
   });
+});
+
+it('takes no control characters from a stranger’s name, and no invisible name', async () => {
+  const nameFrom = async (address, name) =>
+    (await stored('customers', (await mailFrom(address, name)).customerId)).name;
+  expect(await nameFrom('turned@example.com', '\u202eLena\u0000Kim')).toBe('Lena Kim');
+  expect(await nameFrom('unseen@example.com', '\u200b \u3164')).toBe('unseen@example.com');
 });
 
 it('merges two cards, keeping every identity, call and assignee', async () => {

@@ -1,6 +1,6 @@
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import type { ClientConversation } from '@schemas/conversation';
-import { MAX_CONVERSATIONS, type CustomerCard } from '@schemas/customer';
+import { emailSchema, MAX_CONVERSATIONS, type CustomerCard } from '@schemas/customer';
 import { matchKey } from '@schemas/phone-number';
 import { all, collection, one } from '../core/documents';
 import { refuse } from '../core/refuse';
@@ -80,6 +80,9 @@ export async function saveCustomer(
   const id = edited?.customerId ?? customers.doc().id;
   // Only a visitor who never gave a name may stay without one.
   if (form.name === '' && edited?.before.name !== '') throw refuse('invalid', 'name');
+  const address = emailSchema(edited?.before.emails);
+  const slip = form.emails.findIndex((typed) => !address.safeParse(typed).success);
+  if (slip >= 0) throw refuse('invalid', `emails.${slip}`);
   await refuseExtensions(db, companyId, form.phones, edited?.before.phones ?? []);
 
   await db.runTransaction(async (tx) => {

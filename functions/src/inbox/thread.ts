@@ -59,19 +59,21 @@ export async function readThread(
   return { identity, conversationId, customerId, conversation, card };
 }
 
-/** One line, cut without splitting a character. */
+/** One line that cannot reverse the text around it. Empty if nothing of it would show. */
 function asName(text: string): string {
-  return cutText(text.replace(/\s+/g, ' '), MAX_NAME_LENGTH);
+  const line = text.replace(/\p{Bidi_Control}/gu, '').replace(/[\s\p{Cc}]+/gu, ' ');
+  const name = cutText(line.trim(), MAX_NAME_LENGTH);
+  return /[^ \p{Default_Ignorable_Code_Point}]/u.test(name) ? name : '';
 }
 
 /** Puts a new conversation on its customer's card, making the card if need be. Gives the name. */
 function introduce(db: Firestore, tx: Transaction, thread: Thread, arrival: Arrival): string {
   const { companyId, channel, address } = thread.identity;
   const emails = channel === 'email' ? [mailbox(thread.identity).key] : [];
-  const claimed = emailSchema.safeParse(arrival.claimedEmail).data;
+  const claimed = emailSchema().safeParse(arrival.claimedEmail).data;
   const card = thread.card ?? {
     ...blankCustomer(thread.customerId, companyId),
-    name: asName(arrival.name.trim() || (emails[0] ?? '')),
+    name: asName(arrival.name) || asName(emails[0] ?? ''),
     emails,
     claimedEmails: claimed ? [claimed] : [],
   };

@@ -17,7 +17,7 @@ export function formSchema(customer: Customer | null): z.ZodType<CardForm, CardF
       }),
     );
   const name = customer?.name === '' ? customerNameSchema : customerNameSchema.min(1);
-  return z.object({ name, phones: rows(phoneSchema), emails: rows(emailSchema) });
+  return z.object({ name, phones: rows(phoneSchema), emails: rows(emailSchema(customer?.emails)) });
 }
 
 export function formOf(customer: Customer | null, number?: string): CardForm {

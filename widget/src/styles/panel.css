@@ -124,6 +124,18 @@ h3 {
   font-weight: 500;
 }
 
+.welcome [aria-invalid='true'] {
+  border-color: var(--danger);
+  outline-color: var(--danger);
+}
+
+.slip:not(:empty) {
+  margin-top: 4px;
+  color: var(--danger);
+  font-size: 14px;
+  line-height: 20px;
+}
+
 .composer {
   border-top: 1px solid var(--border);
 }
