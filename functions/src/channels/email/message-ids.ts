@@ -1,12 +1,11 @@
 import { randomBytes } from 'node:crypto';
-import { domainToASCII } from 'node:url';
+import { domainOf } from './ascii-domain';
 
 /** Firestore matches 30 values in one query. */
 const KEPT_IDS = 20;
 
 export function newMessageId(ownAddress: string): string {
-  const domain = domainToASCII(ownAddress.split('@')[1]!);
-  return `<${randomBytes(16).toString('hex')}.offhook@${domain}>`;
+  return `<${randomBytes(16).toString('hex')}.offhook@${domainOf(ownAddress)}>`;
 }
 
 /** The ids that `newMessageId` made, wherever a bounce repeats them. */

@@ -6,26 +6,14 @@ import { ingest } from '../ingest';
 import { findLink } from '../links';
 import type { ChannelSettings } from '../settings';
 import { markBounced } from './bounce';
-import { parseMail, type Mail, type Mailbox } from './parse-mail';
+import { customerOf } from './customer-of';
+import { parseMail, type Mail } from './parse-mail';
 import { maxReplyBytes } from './size';
 
 // A message must fit the 512 KB of a trigger's event.
 const LONGEST_MAIL_TEXT = 50_000;
 const MAX_FILES = 50;
 const MAX_SUBJECT_LENGTH = 500;
-
-const NO_REPLY = /^(no|do[-_.]?not)[-_.]?reply/;
-
-/** A website's form writes from an address that nobody reads, and names the person in Reply-To. */
-function customerOf({ from, replyTo }: Mail, ownAddress: string | undefined): Mailbox | null {
-  if (!from) throw new HttpRefusal(400, 'The mail has no From address');
-  const domain = ownAddress?.split('@')[1];
-  const isInside = ({ address }: Mailbox): boolean =>
-    address.endsWith(`@${domain}`) || address.endsWith(`.${domain}`);
-  const isRelay = isInside(from) || NO_REPLY.test(from.address);
-  const customer = isRelay && replyTo && !isInside(replyTo) ? replyTo : from;
-  return customer.address === ownAddress ? null : customer;
-}
 
 function abridged(text: string, length = LONGEST_MAIL_TEXT): string {
   return text.length <= length ? text : `${cutText(text, length)}…`;
@@ -60,7 +48,8 @@ export async function receiveMail(
   if (mail.kind === 'bounce' && ourParent) await markBounced(server, ourParent, mail);
   if (mail.kind === 'bounce' || mail.kind === 'report') return;
 
-  const customer = customerOf(mail, email?.address);
+  if (!mail.from) throw new HttpRefusal(400, 'The mail has no From address');
+  const customer = customerOf(mail.from, mail.replyTo, email?.address);
   if (!customer) return;
   // Our mail had one recipient, so whoever answers it reads that mailbox, under any address.
   const address = ourParent?.address ?? customer.address;

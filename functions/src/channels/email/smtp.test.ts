@@ -20,7 +20,7 @@ async function mailServer(security, options) {
   await once(server, 'listening');
   onTestFinished(() => void server.close());
   const settings = {
-    address: 'help@northline.example',
+    address: 'help@мебель.example',
     host: '127.0.0.1',
     port: server.address().port,
     security,
@@ -29,7 +29,7 @@ async function mailServer(security, options) {
     caCertificate: certificate.cert,
   };
   const post = (text) =>
-    withSmtp(loopbackDialer, settings, (send) => send('lena@post.example', Buffer.from(text)));
+    withSmtp(loopbackDialer, settings, (send) => send('lena@почта.example', Buffer.from(text)));
   return { post, onAuth, onData };
 }
 
@@ -47,4 +47,13 @@ test('a server without STARTTLS never sees the password', async () => {
   });
   await expect(post('Hello')).rejects.toThrow(/STARTTLS/);
   expect(onAuth).not.toHaveBeenCalled();
+});
+
+test('Cyrillic domains reach a server in ASCII, which is all that many understand', async () => {
+  const commands = [];
+  const log = (_entry, ...words) => commands.push(words.join(' '));
+  const logger = { debug: log, info: log, error: log };
+  const { post } = await mailServer('tls', { secure: true, hideSMTPUTF8: true, logger });
+  await post('Hello');
+  expect(commands.join('\n')).toMatch(/MAIL FROM:<help@xn--.*RCPT TO:<lena@xn--/s);
 });

@@ -2,6 +2,7 @@ import type { EmailSettings } from '@schemas/channel-settings';
 import { ChannelError, connectionError } from '../channel-error';
 import { trusting } from '../net/dial-http';
 import type { Dialer } from '../net/dialer';
+import { withAsciiDomain } from './ascii-domain';
 
 const GREETING_MS = 15_000;
 const SESSION_MS = 120_000;
@@ -62,9 +63,14 @@ export async function withSmtp(
   try {
     await step(connectionError, (done) => smtp.connect(done));
     await step(signInError, (done) => smtp.login({ user: username, pass: password }, done));
-    await work?.((to, mail) =>
-      step(sendError, (done) => smtp.send({ from: address, to, size: mail.length }, mail, done)),
-    );
+    await work?.((to, mail) => {
+      const envelope = {
+        from: withAsciiDomain(address),
+        to: withAsciiDomain(to),
+        size: mail.length,
+      };
+      return step(sendError, (done) => smtp.send(envelope, mail, done));
+    });
   } finally {
     clearTimeout(deadline);
     smtp.close();
