@@ -4,6 +4,7 @@ import { HttpRefusal, publicEndpoint } from '../../core/http';
 import { rateLimit } from '../../core/rate-limit';
 import type { Server } from '../../core/server';
 import { readSettings } from '../settings';
+import { networkOf } from './network';
 import { MAX_JSON_BYTES, readVisitorRequest } from './request';
 import { newVisitorToken, visitorOfToken } from './token';
 import { answerVisitor } from './visitor-chat';
@@ -25,8 +26,7 @@ export function createWebChat(server: Server): HttpsFunction {
       const { companyId, header, setResponseHeader } = http;
       // Any page may read a refusal, so the widget can say why. No request carries cookies.
       setResponseHeader('Access-Control-Allow-Origin', '*');
-      // Google's front end adds the caller's address after whatever the caller claims.
-      const network = `${companyId} ${header('x-forwarded-for')?.split(',').at(-1)?.trim()}`;
+      const network = `${companyId} ${networkOf(header('x-forwarded-for'))}`;
       spend.networkRequest(network);
 
       const { web, visitorKey } = await readSettings(server.db, companyId);
