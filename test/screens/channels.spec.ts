@@ -15,6 +15,8 @@ test('the website chat', async ({ newPage }) => {
   const photo = await page.getByRole('img').screenshot();
   await page.locator('.launcher').click();
   await expect(button(page, /^(Attach files|Прикрепить файлы)$/)).toBeVisible();
+  await page.locator('[autocomplete=email]').fill('lena@post');
+  await composer(page).focus();
   await capture(page, 'widget-welcome');
 
   const attach = (name, buffer) =>
@@ -72,6 +74,12 @@ test('channel set-up in the dashboard', async ({ newPage, company, locale }) => 
   };
   for (const [channel, values] of Object.entries(forms)) {
     await press(channel, words.setUp);
+    if (channel === 'email') {
+      for (const [security, port] of Object.entries({ starttls: '587', tls: '465' })) {
+        await dialog.getByLabel(email.security).selectOption(security);
+        await expect(dialog.getByLabel(email.port, { exact: true })).toHaveValue(port);
+      }
+    }
     await fill(dialog, values);
     if (channel === 'email') await capture(page, 'dashboard-channels-email', [320, 390, 1280]);
     await press(channel, words.save);
@@ -81,7 +89,6 @@ test('channel set-up in the dashboard', async ({ newPage, company, locale }) => 
   await capture(page, 'dashboard-channels', [320, 390, 1280]);
 
   await press('email', email.createSecret);
-  await press('email', words.test);
   await expect(card('email').getByText(words.problems.encryption)).toBeVisible();
   await expect(page.getByText(email.secretOnce)).toBeVisible();
   await capture(page, 'dashboard-channels-error', [320, 390, 1280]);

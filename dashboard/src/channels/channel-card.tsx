@@ -39,7 +39,7 @@ interface ChannelCardProps {
   /** The sites, the bot or the mailbox. Undefined until the channel is set up. */
   connectedTo: string | undefined;
   health: ChannelHealth;
-  editor: (onClose: () => void) => ReactNode;
+  editor: (onClose: () => void, onTest: () => void) => ReactNode;
   children?: ReactNode;
 }
 
@@ -60,6 +60,7 @@ export function ChannelCard({
         ? showToast(t(`problems.${problem.kind}`), 'danger')
         : showToast(t(`${channel}.works`)),
   });
+  const runTest = (): void => test.mutate({ channel });
 
   return (
     <Card
@@ -84,7 +85,7 @@ export function ChannelCard({
               icon={IconPlugConnected}
               label={t('test')}
               busy={test.isPending}
-              onClick={() => test.mutate({ channel })}
+              onClick={runTest}
             />
           </div>
         </>
@@ -93,7 +94,7 @@ export function ChannelCard({
           <Button label={t('setUp')} onClick={() => setDialog('edit')} />
         </div>
       )}
-      {dialog === 'edit' && editor(close)}
+      {dialog === 'edit' && editor(close, runTest)}
       {dialog === 'disconnect' && <DisconnectDialog channel={channel} onClose={close} />}
     </Card>
   );

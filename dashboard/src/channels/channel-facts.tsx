@@ -15,7 +15,7 @@ export function ChannelFacts({
   const dates = useDates();
 
   return (
-    <dl className="columns" style={{ color: 'var(--strong)', overflowWrap: 'anywhere' }}>
+    <dl className="columns facts">
       <div>
         <dt className="hint">{label}</dt>
         <dd>{value}</dd>

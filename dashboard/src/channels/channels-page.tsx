@@ -39,7 +39,9 @@ export function ChannelsPage(): ReactElement {
               channel="email"
               connectedTo={email?.address}
               health={health.email}
-              editor={(onClose) => <EmailDialog email={email} onClose={onClose} />}
+              editor={(onClose, onTest) => (
+                <EmailDialog email={email} onClose={onClose} onSaved={onTest} />
+              )}
             >
               <EmailWebhook {...emailWebhook} />
             </ChannelCard>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChannelOverview } from '@schemas/actions/channels';
 import {
@@ -11,21 +11,40 @@ import {
 } from '../ui';
 
 const BLANK = { address: '', senderName: '', host: '', security: 'tls', username: '' } as const;
+const USUAL_PORTS = { tls: '465', starttls: '587' };
 
-export function EmailDialog({
-  email,
-  onClose,
-}: Pick<ChannelOverview, 'email'> & { onClose: () => void }): ReactElement {
+interface EmailDialogProps extends Pick<ChannelOverview, 'email'> {
+  onClose: () => void;
+  onSaved: () => void;
+}
+
+export function EmailDialog({ email, onClose, onSaved }: EmailDialogProps): ReactElement {
   const { t } = useTranslation('channels');
   const typed = {
     ...(email ?? BLANK),
     password: '',
-    port: String(email?.port ?? 465),
+    port: String(email?.port ?? USUAL_PORTS.tls),
     maxMegabytes: String(email?.maxMegabytes ?? 25),
     caCertificate: email?.caCertificate ?? '',
   };
-  const form = useActionForm('channels.saveEmail', typed, onClose);
-  const { control } = form;
+  const form = useActionForm('channels.saveEmail', typed, () => {
+    onClose();
+    onSaved();
+  });
+  const { control, subscribe, setValue } = form;
+  // The port follows the encryption, unless it is one of the administrator's own.
+  useEffect(
+    () =>
+      subscribe({
+        name: 'security',
+        formState: { values: true },
+        callback({ name, values: { port, security } }) {
+          const isUsual = Object.values(USUAL_PORTS).includes(port);
+          if (name === 'security' && isUsual) setValue('port', USUAL_PORTS[security]);
+        },
+      }),
+    [subscribe, setValue],
+  );
   const securities = (['tls', 'starttls'] as const).map((value) => ({
     value,
     label: t(`email.${value}`),
@@ -43,13 +62,11 @@ export function EmailDialog({
         />
         <TextField control={control} name="senderName" label={t('email.senderName')} />
         <TextField control={control} name="host" inputMode="url" label={t('email.host')} />
-        <TextField control={control} name="port" inputMode="numeric" label={t('email.port')} />
-        <TextField control={control} name="username" label={t('email.username')} />
-        <PasswordField
+        <TextField
           control={control}
-          name="password"
-          label={t('email.password')}
-          hint={email ? t('email.passwordKept') : undefined}
+          name="maxMegabytes"
+          inputMode="numeric"
+          label={t('email.maxMegabytes')}
         />
         <SelectField
           control={control}
@@ -57,11 +74,13 @@ export function EmailDialog({
           label={t('email.security')}
           options={securities}
         />
-        <TextField
+        <TextField control={control} name="port" inputMode="numeric" label={t('email.port')} />
+        <TextField control={control} name="username" label={t('email.username')} />
+        <PasswordField
           control={control}
-          name="maxMegabytes"
-          inputMode="numeric"
-          label={t('email.maxMegabytes')}
+          name="password"
+          label={t('email.password')}
+          hint={email ? t('email.passwordKept') : undefined}
         />
       </div>
       <TextAreaField

@@ -69,6 +69,12 @@ dl {
   }
 }
 
+.facts dd {
+  color: var(--strong);
+  font-weight: 500;
+  overflow-wrap: anywhere;
+}
+
 progress {
   width: 100%;
   accent-color: var(--green);
