@@ -83,13 +83,13 @@ function deferred() {
 
 describe.each(['max', 'email'])('a reply by %s', (channel) => {
   test('goes out once and in order, though its triggers come twice and backwards', async () => {
-    const { company, reply, received, settles } = await conversationOn(channel);
+    const { reply, received, settles } = await conversationOn(channel);
     const ids = [];
     for (const text of ['One', 'Two', 'Three'])
       ids.push(await reply({ text, delivery: DELIVERED }));
     const { db } = testServer();
     await Promise.all(ids.map((id) => db.doc(`messages/${id}`).update({ delivery: null })));
-    const events = await Promise.all(ids.toReversed().map(company.message));
+    const events = await Promise.all(ids.toReversed().map((id) => stored('messages', id)));
 
     for (const event of events)
       await Promise.all([event, event].map((each) => afterClientMessage(testServer(), each)));
