@@ -28,7 +28,7 @@ export const handsetSettings = createStore<HandsetSettings>()(
       permissions: { fullScreen: 'granted' },
       contacts: [
         { name: 'Oleg Warehouse', numbers: ['+7 (495) 555-01-17'] },
-        { name: 'Nina Courier', numbers: ['8 916 555-01-42'] },
+        { name: 'Nina Courier', numbers: ['8 812 555-01-74'] },
       ],
       app: 'open',
       locked: false,
