@@ -1,6 +1,6 @@
 import type { SipAccount } from '@schemas/sip-account';
 import type { Secrets } from '@/platform/storage';
-import { createSerial } from '@/utils/serial';
+import { keepTrying } from '@/utils/keep-trying';
 import type { DiagnosticLog } from '../diagnostics/diagnostic-log';
 import { decode, encode } from '../storage/format';
 import { SIP_ACCOUNT_SECRET } from './sip-account-secret';
@@ -36,19 +36,16 @@ interface Credentials {
 /** Supplies the SIP account: from secure storage at once, and from the server when it changes. */
 export function openCredentials(parts: CredentialParts): Credentials {
   const { secrets, log, backoffMs } = parts;
-  const inTurn = createSerial();
+  const { now: supply, stop, isStopped } = keepTrying(settle, backoffMs, onFailure);
   let held: Issued | null = null;
   let stored: Issued | null = null;
   let doubted = false;
-  let closed = false;
-  let failures = 0;
   let writing: Promise<void> | undefined;
-  let timer: ReturnType<typeof setTimeout> | undefined;
 
   async function readStored(): Promise<void> {
     stored = decode<Issued>(await secrets.read(SIP_ACCOUNT_SECRET));
     // An iPhone's keychain outlives the app, so the secret may be an earlier user's.
-    if (stored?.account?.userId !== parts.userId || closed) return;
+    if (stored?.account?.userId !== parts.userId || isStopped()) return;
     await parts.deliver(stored.account);
     held = stored;
   }
@@ -56,7 +53,7 @@ export function openCredentials(parts: CredentialParts): Credentials {
   async function fetchIssued(): Promise<void> {
     const revision = parts.revision();
     const account = await parts.fetchAccount();
-    if (closed) return;
+    if (isStopped()) return;
     doubted = false;
     await parts.deliver(account);
     held = { revision, account };
@@ -71,21 +68,15 @@ export function openCredentials(parts: CredentialParts): Credentials {
   }
 
   async function settle(): Promise<void> {
-    clearTimeout(timer);
-    if (!held && !closed) await readStored().catch(log.failure('reading the SIP account'));
-    if (!closed && (doubted || held?.revision !== parts.revision())) await fetchIssued();
-    if (!closed && held && held !== stored) await store(held);
-    failures = 0;
+    if (!held) await readStored().catch(log.failure('reading the SIP account'));
+    if (!isStopped() && (doubted || held?.revision !== parts.revision())) await fetchIssued();
+    if (!isStopped() && held && held !== stored) await store(held);
   }
 
-  function tryLater(error: unknown): void {
-    if (closed) return;
+  function onFailure(error: unknown): void {
     log.failure('supplying the SIP account')(error);
     if (!held) parts.onUnavailable();
-    timer = setTimeout(() => void supply(), backoffMs[failures++] ?? backoffMs.at(-1));
   }
-
-  const supply = (): Promise<void> => inTurn(() => settle().catch(tryLater));
 
   return {
     supply,
@@ -94,8 +85,7 @@ export function openCredentials(parts: CredentialParts): Credentials {
       return supply();
     },
     async close() {
-      closed = true;
-      clearTimeout(timer);
+      stop();
       await Promise.allSettled([writing]);
     },
   };
