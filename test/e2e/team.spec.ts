@@ -272,8 +272,9 @@ test('the unread marker, search and replies lead beyond the latest page, and so 
 }) => {
   const { anna: me, boris } = company.employees;
   const texts = [
-    'Счёт для Ёлкина готов',
-    ...Array.from({ length: 36 }, (_, n) => `Update ${n + 1}.`),
+    `Счёт для Ёлкина готов${'\nпозиция'.repeat(50)}`,
+    // Uneven rows defeat a list that finds one by their average height.
+    ...Array.from({ length: 36 }, (_, n) => `Update ${n + 1}.${'\nmore'.repeat(n > 27 ? 8 : 0)}`),
     'Второй СЧЕТ тоже',
   ];
   const lines = [
@@ -288,6 +289,13 @@ test('the unread marker, search and replies lead beyond the latest page, and so 
   await anna.open('Boris Lebedev');
   await expect(page.getByText('Unread messages')).toBeInViewport();
   await expect(oldest).toBeInViewport();
+  await page.getByRole('log').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    await expect(anna.bubble('Which one?')).toBeAttached({ timeout: 10_000 });
+  }).toPass({ intervals: [0] });
+  // The next page has loaded, and the reader is still at the last message of the first.
+  await expect(anna.bubble('Update 29.')).toBeInViewport();
   await button(page, 'Go to the latest message').click();
   await expect(anna.bubble('Which one?')).toBeInViewport();
   await expect(oldest).toBeHidden();

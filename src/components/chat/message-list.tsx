@@ -1,8 +1,8 @@
 import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
 import IconMessage from '@tabler/icons-react-native/IconMessage';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 import { disableMaintenanceNotice, GiftedChat } from 'react-native-gifted-chat';
 import type { Message } from '@schemas/message';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -11,15 +11,19 @@ import { IconButton } from '@/components/ui/icon-button';
 import { radius, shadow, space } from '@/constants/tokens';
 import { useMe, useOnline } from '@/hooks/use-services';
 import { themedStyles, useTheme } from '@/lib/theme';
+import { PAGE_SIZE } from '@/services/chat/message-window';
 import { BubbleRow } from './bubble/bubble-row';
+import type { ListHandle } from './list-handle';
 import { DayMarker, LoadingMarker, SkeletonBubbles, UnreadMarker } from './markers';
 import { useTimeline } from './timeline-context';
 import type { TimelineRow } from './timeline-rows';
-import { useScrolling } from './use-scrolling';
+import { useFlash } from './use-flash';
+import { AT_END, type Scrolling } from './use-scrolling';
 
 disableMaintenanceNotice();
 
-const FOLLOWS_WITHIN = 80;
+/** After a jump, enough to draw its target at once: it lies a page from the end. */
+const FIRST_ROWS = { latest: 15, jump: PAGE_SIZE + 10 };
 
 export interface ListOptions {
   renderSystem?: (message: Message) => ReactElement;
@@ -43,28 +47,29 @@ function NoRows({ empty }: Pick<ListOptions, 'empty'>): ReactElement {
   );
 }
 
+function HeldRow({
+  rowId,
+  list,
+  ...props
+}: ViewProps & { rowId: string; list: ListHandle }): ReactElement {
+  const ref = useCallback((view: View | null) => list.noteRow(rowId, view), [list, rowId]);
+  return <View {...props} ref={ref} />;
+}
+
 export function MessageList({
   rows,
-  sentCount,
+  scrolling: { list, awayFromEnd, toLatest, onScroll },
   renderSystem,
   firstUnreadId,
   empty,
-}: ListOptions & { rows: TimelineRow[]; sentCount: number }): ReactElement {
+}: ListOptions & { rows: TimelineRow[]; scrolling: Scrolling }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('chat');
   const { scheme } = useTheme();
   const me = useMe();
   const { window, searchQuery } = useTimeline();
   const { focus, anchor, hasMore, hasNewer } = window;
-  const { listRef, flashedId, awayFromEnd, noteOffset, onScrollToIndexFailed } = useScrolling(
-    rows,
-    {
-      focus,
-      anchor,
-      firstUnreadId,
-      sentCount,
-    },
-  );
+  const flashedId = useFlash(window);
   if (rows.length === 0) return <NoRows empty={empty} />;
 
   const litId = searchQuery ? focus?.id : flashedId;
@@ -83,7 +88,7 @@ export function MessageList({
       <GiftedChat<TimelineRow>
         // Another stretch of history shares no scroll position with the last.
         key={anchor}
-        messagesContainerRef={listRef}
+        messagesContainerRef={list.listRef}
         messages={rows}
         user={{ _id: me.id }}
         colorScheme={scheme}
@@ -94,27 +99,28 @@ export function MessageList({
         renderFooter={() => hasNewer && <LoadingMarker />}
         renderDay={({ createdAt }) => <DayMarker at={Number(createdAt)} />}
         renderMessage={({ currentMessage: row }) => (
-          <>
+          <HeldRow rowId={String(row._id)} list={list}>
             {row._id === firstUnreadId && <UnreadMarker />}
             <View style={row._id === litId && styles.lit}>{drawRow(row)}</View>
-          </>
+          </HeldRow>
         )}
         listProps={{
           tabIndex: 0,
           contentContainerStyle: styles.content,
-          initialNumToRender: 15,
+          initialNumToRender: anchor === null ? FIRST_ROWS.latest : FIRST_ROWS.jump,
           windowSize: 11,
           ListFooterComponent: hasMore ? <LoadingMarker /> : null,
           maintainVisibleContentPosition: {
             minIndexForVisible: 0,
-            autoscrollToTopThreshold: hasNewer ? undefined : FOLLOWS_WITHIN,
+            autoscrollToTopThreshold: hasNewer ? undefined : AT_END,
           },
-          onScrollToIndexFailed,
+          onScrollToIndexFailed: list.drawFurther,
+          onLayout: ({ nativeEvent }: LayoutChangeEvent) =>
+            list.noteResize({ viewport: nativeEvent.layout.height }),
+          onContentSizeChange: (_width: number, content: number) => list.noteResize({ content }),
           onEndReachedThreshold: 0.5,
           onEndReached: window.loadMore,
-          onScroll({ contentOffset: { y } }) {
-            if (noteOffset(y)) window.loadNewer();
-          },
+          onScroll,
         }}
       />
       {(awayFromEnd || hasNewer) && (
@@ -122,10 +128,7 @@ export function MessageList({
           icon={IconChevronDown}
           label={t('timeline.toLatest')}
           style={styles.toLatest}
-          onPress={() => {
-            window.showLatest();
-            if (anchor === null) listRef.current.scrollToOffset({ offset: 0 });
-          }}
+          onPress={toLatest}
         />
       )}
     </View>

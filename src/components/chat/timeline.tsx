@@ -17,6 +17,7 @@ import { MessageMenu } from './menu/message-menu';
 import { TimelineContext, type MessageOptions, type TimelineControls } from './timeline-context';
 import { timelineRows, type TimelineEntry } from './timeline-rows';
 import { useReactions } from './use-reactions';
+import { useScrolling } from './use-scrolling';
 
 interface TimelineProps extends MessageOptions, ListOptions {
   /** Where the composer sends. The draft and the unsent messages of it always show. */
@@ -42,7 +43,7 @@ export function Timeline(props: TimelineProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const { outbox, drafts } = useWorkspace().chat;
   const [menuId, setMenuId] = useState<string | null>(null);
-  const [sentCount, setSentCount] = useState(0);
+  const scrolling = useScrolling(window, props.firstUnreadId);
 
   const unsent = useStore(
     outbox.store,
@@ -66,18 +67,13 @@ export function Timeline(props: TimelineProps): ReactElement {
       (mayQuote?.(message) ?? true),
   };
 
-  function afterSend(): void {
-    window.showLatest();
-    setSentCount(sentCount + 1);
-  }
-
   const writing = blocked ? (
     <>
       <UnsentDraft conversationId={conversationId} />
       {blocked}
     </>
   ) : (
-    <Composer destination={destination} onSend={afterSend} />
+    <Composer destination={destination} onSend={scrolling.toLatest} />
   );
 
   return (
@@ -86,7 +82,7 @@ export function Timeline(props: TimelineProps): ReactElement {
         {window.error && rows.length > 0 && (
           <Banner text={t('stale')} action={{ label: t('retry'), onPress: window.retry }} />
         )}
-        <MessageList {...props} rows={rows} sentCount={sentCount} />
+        <MessageList {...props} rows={rows} scrolling={scrolling} />
         <View style={[styles.bar, { paddingBottom: bottom }]}>{toolbar || writing}</View>
       </KeyboardAvoidingView>
       {menuRow && 'message' in menuRow && (

@@ -7,7 +7,7 @@ import { NOTHING_YET, openLiveList, type ListState, type LiveList } from '../liv
 import type { Outbox } from '../outbox/outbox';
 import type { Account } from '../session/account';
 
-const PAGE_SIZE = 30;
+export const PAGE_SIZE = 30;
 
 /** `items` are newest first, and `hasMore` speaks of older ones. */
 export interface WindowState extends ListState<Message> {
