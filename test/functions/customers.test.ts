@@ -6,7 +6,7 @@ import {
   watchCustomerOf,
   watchCustomersByToken,
 } from '@/api-client/customers';
-import { watchMessages } from '@/api-client/messages';
+import { watchMergedMessages } from '@/services/chat/merged-messages';
 import { collection, one } from '../../functions/src/core/documents';
 import { sweepInbox } from '../../functions/src/inbox';
 import { setOwner } from '../../functions/src/inbox/contacts';
@@ -188,13 +188,25 @@ it('merges two cards, keeping every identity, call and assignee', async () => {
   }
 });
 
-it('reads nine conversations as one timeline within what the rules may look up', async () => {
-  const written = await Promise.all(Array.from({ length: 9 }, () => customerSays(company)));
-  const conversationIds = written.map(({ conversationId }) => conversationId);
-  const timeline = firstReport((to) =>
-    watchMessages(backend, { kind: 'client', conversationIds }, { before: null }, 30, to),
+it('reads more conversations as one timeline than the rules may look up for one query', async () => {
+  const at = Date.now() - 60_000;
+  // Each query's messages lie between those of the others.
+  const order = Array.from({ length: 22 }, (_, n) => (n * 7) % 22);
+  const written = await Promise.all(
+    order.map((n) => customerSays(company, { text: `${n}`, at: at + n })),
   );
-  expect(await timeline).toHaveLength(9);
+  const scope = {
+    kind: 'client' as const,
+    conversationIds: written.map((each) => each.conversationId),
+  };
+  const read = async (range) =>
+    (await firstReport((to) => watchMergedMessages(backend, scope, range, 4, to))).map(({ text }) =>
+      Number(text),
+    );
+
+  expect(await read({ before: null })).toEqual([21, 20, 19, 18]);
+  expect(await read({ before: at + 3 })).toEqual([2, 1, 0]);
+  expect(await read({ from: at + 3 })).toEqual([3, 4, 5, 6]);
 });
 
 it('keeps what a colleague changed while the form was open', async () => {

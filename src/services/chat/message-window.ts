@@ -1,11 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { MessagePlace } from '@schemas/actions/chat';
 import type { Message } from '@schemas/message';
-import { watchMessages, type MessageRange, type MessageScope } from '@/api-client/messages';
+import type { MessageRange, MessageScope } from '@/api-client/messages';
 import type { Unsubscribe } from '@/platform/subscription';
 import { NOTHING_YET, openLiveList, type ListState, type LiveList } from '../live/live-list';
 import type { Outbox } from '../outbox/outbox';
 import type { Account } from '../session/account';
+import { watchMergedMessages } from './merged-messages';
 
 export const PAGE_SIZE = 30;
 
@@ -83,7 +84,8 @@ export function createMessageWindow(
       openLiveList<Message>(account, {
         cacheName: anchor === null ? messageCacheName(scope.conversationIds) : undefined,
         pageSize: PAGE_SIZE,
-        watch: (count, observer) => watchMessages(account.backend, scope, range, count, observer),
+        watch: (count, observer) =>
+          watchMergedMessages(account.backend, scope, range, count, observer),
       }),
     );
     for (const half of halves) half.store.subscribe(() => publish(anchor));

@@ -1,5 +1,6 @@
 import IconHistory from '@tabler/icons-react-native/IconHistory';
 import IconLock from '@tabler/icons-react-native/IconLock';
+import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ClientConversation } from '@schemas/conversation';
@@ -27,6 +28,15 @@ interface CustomerTimelineProps {
 }
 
 const isReply = ({ authorType }: Message): boolean => authorType === 'employee';
+
+/** Whether a message follows one of the same conversation and day. An unsent one follows the latest. */
+function continues(message: Message, newestFirst: Message[]): boolean {
+  const before = newestFirst[newestFirst.findIndex(({ id }) => id === message.id) + 1];
+  return (
+    before?.conversationId === message.conversationId && isSameDay(before.sentAt, message.sentAt)
+  );
+}
+
 export function CustomerTimeline({
   customer,
   threads,
@@ -35,12 +45,11 @@ export function CustomerTimeline({
 }: CustomerTimelineProps): ReactElement {
   const { t } = useTranslation('inbox');
   const [me, nameOf, titleOf] = [useMe(), useEmployeeName(), useCustomerTitle()];
-  const readableIds = new Set(
-    [thread, ...threads].flatMap((each) => (each?.readable ? each.id : [])),
-  );
-  const { window, calls } = useHistory(customer.id, [...readableIds]);
+  const readableIds = threads.filter(({ readable }) => readable).map(({ id }) => id);
+  const { window, calls } = useHistory(customer.id, readableIds);
   const threadOf = (message: Message): Thread | undefined =>
     threads.find(({ id }) => id === message.conversationId);
+  const bubbles = window.items.filter(({ authorType }) => authorType !== 'system');
 
   return (
     <Timeline
@@ -64,7 +73,9 @@ export function CustomerTimeline({
       renderHeader={(message) => (
         <MessageHeader
           message={message}
-          thread={threads.length > 1 ? threadOf(message) : undefined}
+          thread={
+            threads.length > 1 && !continues(message, bubbles) ? threadOf(message) : undefined
+          }
         />
       )}
       renderFooter={(message) => messageFooter(message, threadOf(message)?.assigneeId === me.id)}

@@ -11,7 +11,7 @@ const NAMED_CONTENT = ['sticker', 'contact', 'location', 'share'] as const;
 
 interface MessageHeaderProps {
   message: Message;
-  /** Its conversation, where the timeline holds several. */
+  /** Its conversation, where the timeline turns to it from another. */
   thread?: Thread;
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/chip';
@@ -24,6 +24,11 @@ export function ThreadChips({
   const styles = useStyles();
   const { t } = useTranslation('inbox');
   const nameOf = useEmployeeName();
+  // On a card with many, the one that was opened would otherwise lie beyond the screen's edge.
+  const [openedId] = useState(chosenId);
+  const ordered = [...threads].sort(
+    (a, b) => Number(b.id === openedId) - Number(a.id === openedId),
+  );
   const hidden = threads.filter(({ readable }) => !readable);
   if (threads.length < 2 && hidden.length === 0) return null;
 
@@ -35,7 +40,7 @@ export function ThreadChips({
             <Text aria-hidden variant="detail" tone="muted" style={styles.lead}>
               {t('timeline.replyIn')}
             </Text>
-            {threads.map(({ id, channel, label }) => (
+            {ordered.map(({ id, channel, label }) => (
               <Chip
                 key={id}
                 role="radio"

@@ -6,20 +6,16 @@ import { useWorkspace } from '@/hooks/use-services';
 import { messageCacheName } from '@/services/chat/message-window';
 import { useReloadCardIfRefused } from '../with-customer';
 
-/** The rules read the user and each conversation of a query, and may read ten documents. */
-const MOST_MERGED = 9;
-
 /** A customer's messages and calls, paged together so that neither leaves a gap in the other. */
 export function useHistory(
   customerId: string,
   conversationIds: string[],
 ): { window: WindowView; calls: CallRecord[] } {
   const { history } = useWorkspace().inbox;
-  const ids = conversationIds.slice(0, MOST_MERGED);
-  const messages = useMessageWindow('client', ids);
+  const messages = useMessageWindow('client', conversationIds);
   const calls = useLiveList(useCallback(() => history.calls(customerId), [history, customerId]));
   useReloadCardIfRefused(messages.error);
-  const cacheName = messageCacheName(ids);
+  const cacheName = messageCacheName(conversationIds);
   useEffect(() => history.noteCopy(cacheName), [history, cacheName]);
 
   const oldestCall = calls.hasMore ? calls.items.at(-1) : undefined;
@@ -40,7 +36,7 @@ export function useHistory(
     window: {
       ...messages,
       items,
-      source: ids.length > 0 ? messages.source : calls.source,
+      source: conversationIds.length > 0 ? messages.source : calls.source,
       hasMore: messages.hasMore && !callsLag,
       // A refusal means that a colleague has it now, which the customer's card is about to say.
       error: messages.error?.reason === 'forbidden' ? null : (messages.error ?? calls.error),
