@@ -7,6 +7,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '@/constants/tokens';
+import { useTap } from '@/hooks/use-tap';
 import { themedStyles } from '@/lib/theme';
 import { Icon, type Glyph } from './icon';
 import { IconButton } from './icon-button';
@@ -48,6 +49,7 @@ function Panel({ onClose, title, icon, flush, footer, children }: PanelProps): R
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const still = useReducedMotion();
+  const tapOutside = useTap(onClose);
   useAndroidBack(onClose);
 
   return (
@@ -55,7 +57,7 @@ function Panel({ onClose, title, icon, flush, footer, children }: PanelProps): R
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={onClose}
+        onPress={tapOutside}
         style={[styles.outside, { minHeight: insets.top + space.huge }]}
       />
       <Animated.View

@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useTap } from '@/hooks/use-tap';
 import { haptic, type Haptic } from '@/utils/haptics';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -22,15 +23,16 @@ export function Tappable({
   disabled,
   ...rest
 }: TappableProps): ReactElement {
+  const tap = useTap(() => {
+    haptic(feel);
+    onPress?.();
+  });
   return (
     <Pressable
       role="button"
       disabled={disabled}
       {...rest}
-      onPress={() => {
-        haptic(feel);
-        onPress?.();
-      }}
+      onPress={tap}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );

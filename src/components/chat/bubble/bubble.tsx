@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { radius, shadow, space } from '@/constants/tokens';
 import { useWorkspace } from '@/hooks/use-services';
+import { useTap } from '@/hooks/use-tap';
 import { themedStyles } from '@/lib/theme';
 import { needsUpload } from '@/services/outbox/uploads';
 import { haptic } from '@/utils/haptics';
@@ -35,12 +36,13 @@ export function Bubble({ message, startsRun, outgoing, name }: BubbleProps): Rea
     haptic('light');
     openMenu(message);
   }
+  const tap = useTap(sendState === 'failed' ? () => outbox.retry(id) : showMenu);
 
   return (
     <Pressable
       // A screen reader must reach the links and files inside. The stamp offers it the menu.
       accessible={false}
-      onPress={sendState === 'failed' ? () => outbox.retry(id) : showMenu}
+      onPress={tap}
       onLongPress={showMenu}
       style={({ pressed }) => [
         styles.bubble,
