@@ -10,6 +10,7 @@ import { CrashGuard } from '@/components/ui/crash-guard';
 import { ToastHost } from '@/components/ui/toast';
 import { palettes } from '@/constants/colors';
 import { usePhone, WorkspaceContext } from '@/hooks/use-services';
+import { TodayContext, useCalendarDay } from '@/hooks/use-today';
 import { SchemeContext, type Scheme } from '@/lib/theme';
 import { SignInScreen } from '@/screens/account';
 import { SignedIn } from './signed-in';
@@ -23,6 +24,7 @@ function useScheme(): Scheme {
 export function Root(): ReactElement {
   const session = useStore(usePhone().session.store);
   const scheme = useScheme();
+  const today = useCalendarDay();
   const { page } = palettes[scheme];
   useEffect(() => void setBackgroundColorAsync(page), [page]);
 
@@ -35,9 +37,11 @@ export function Root(): ReactElement {
             {session.phase === 'signed-out' && <SignInScreen notice={session.notice} />}
             {session.phase === 'signed-in' && (
               <WorkspaceContext value={session.workspace}>
-                <CrashGuard>
-                  <SignedIn />
-                </CrashGuard>
+                <TodayContext value={today}>
+                  <CrashGuard>
+                    <SignedIn />
+                  </CrashGuard>
+                </TodayContext>
               </WorkspaceContext>
             )}
             <ToastHost />

@@ -1,9 +1,6 @@
-import { afterAll, beforeAll, expect, it, vi } from 'vitest';
+import { expect, it } from 'vitest';
 import { createI18n } from '@/lib/i18n';
 import { dateWords, formatDuration } from './dates';
-
-beforeAll(() => void vi.setSystemTime(new Date(2027, 2, 10, 0, 5)));
-afterAll(() => void vi.useRealTimers());
 
 const moments = [
   new Date(2027, 2, 10, 0, 1),
@@ -11,6 +8,7 @@ const moments = [
   new Date(2027, 0, 8, 14, 5),
   new Date(2026, 11, 31, 14, 5),
 ].map(Number);
+const [today, yesterday] = moments;
 
 it.each([
   [
@@ -24,14 +22,13 @@ it.each([
     ['0:01', 'Вчера', '8 янв.', '31 дек. 2026'],
   ],
 ])('words dates in %s', (language, days, recent) => {
-  const words = dateWords(language, createI18n(language).t);
+  const words = dateWords(language, createI18n(language).t, today);
   expect(moments.map(words.day)).toEqual(days);
   expect(moments.map(words.recent)).toEqual(recent);
 });
 
 it('dates a message that was written on another day than it arrived', () => {
-  const { timeUnder } = dateWords('en', createI18n('en').t);
-  const [today, yesterday] = moments;
+  const { timeUnder } = dateWords('en', createI18n('en').t, today);
   expect([timeUnder(today, today), timeUnder(today, yesterday)]).toEqual([
     '12:01 AM',
     'Mar 9, 11:59 PM',

@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
-import { isThisYear } from 'date-fns/isThisYear';
+import { isSameYear } from 'date-fns/isSameYear';
 import { enUS } from 'date-fns/locale/en-US';
 import { ru } from 'date-fns/locale/ru';
 import type { TFunction } from 'i18next';
@@ -21,12 +21,12 @@ export interface DateWords {
   recent: (at: number) => string;
 }
 
-export function dateWords(language: string, t: TFunction): DateWords {
+export function dateWords(language: string, t: TFunction, today: number): DateWords {
   const options = { locale: language === 'ru' ? ru : enUS };
-  const daysAgo = (at: number): number => differenceInCalendarDays(Date.now(), at);
+  const daysAgo = (at: number): number => differenceInCalendarDays(today, at);
   const time = (at: number): string => format(at, 'p', options);
   const date = (at: number): string =>
-    format(at, t(isThisYear(at) ? 'dates.short' : 'dates.shortWithYear'), options);
+    format(at, t(isSameYear(today, at) ? 'dates.short' : 'dates.shortWithYear'), options);
   const dateAndTime = (at: number): string => `${date(at)}, ${time(at)}`;
   return {
     time,
@@ -35,7 +35,7 @@ export function dateWords(language: string, t: TFunction): DateWords {
     timeUnder: (day, at) => (differenceInCalendarDays(day, at) === 0 ? time : dateAndTime)(at),
     day: (at) =>
       [t('dates.today'), t('dates.yesterday')][daysAgo(at)] ??
-      format(at, t(isThisYear(at) ? 'dates.long' : 'dates.longWithYear'), options),
+      format(at, t(isSameYear(today, at) ? 'dates.long' : 'dates.longWithYear'), options),
     recent: (at) => [time(at), t('dates.yesterday')][daysAgo(at)] ?? date(at),
   };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useContext, useState, type ReactElement } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { PeriodPicker } from '@/components/supervisor/period-picker';
 import { StatsCard } from '@/components/supervisor/stats-card';
@@ -6,22 +6,19 @@ import { TeamConversations } from '@/components/supervisor/team-conversations';
 import { space } from '@/constants/tokens';
 import { useCallStats } from '@/hooks/use-call-stats';
 import { useLiveList } from '@/hooks/use-live-list';
-import { useNow } from '@/hooks/use-now';
 import { useWorkspace } from '@/hooks/use-services';
 import { useSiftedList } from '@/hooks/use-sifted-list';
+import { TodayContext } from '@/hooks/use-today';
 import { useTheme } from '@/lib/theme';
 import { openTeamConversations } from '@/services/inbox/lists';
 import { daysOf, rangeOf, type Period } from '@/services/supervisor/periods';
-
-/** How soon after midnight "Today" moves on. */
-const CLOCK_MS = 30_000;
 
 export function SupervisorTab(): ReactElement {
   const { colors } = useTheme();
   const { account } = useWorkspace();
   const [period, setPeriod] = useState<Period>('today');
   const [pulled, setPulled] = useState(false);
-  const days = daysOf(period, useNow(CLOCK_MS));
+  const days = daysOf(period, useContext(TodayContext));
   const stats = useCallStats(rangeOf(days));
   const conversations = useSiftedList(
     useLiveList(useCallback(() => openTeamConversations(account), [account])),
