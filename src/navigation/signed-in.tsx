@@ -14,6 +14,7 @@ import { clientScreens } from '@/screens/clients';
 import { supervisorScreens } from '@/screens/supervisor';
 import { ChatEffects, teamScreens } from '@/screens/team';
 import { HomeTabs } from './home-tabs';
+import { Screen } from './screen';
 
 const Stack = createNativeStackNavigator();
 
@@ -30,6 +31,8 @@ function Home(): ReactElement {
   const setupDone = useStore(usePhone().settings.store, (settings) => settings.setupDone);
   return setupDone ? <HomeTabs /> : <PermissionsSetup />;
 }
+
+const withWayBack = (notice: ReactElement): ReactElement => <Screen title={null}>{notice}</Screen>;
 
 function useNavigationTheme(): Theme {
   const { scheme, colors } = useTheme();
@@ -56,8 +59,8 @@ export function SignedIn(): ReactElement {
       <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
         <Stack.Navigator
           screenOptions={{ headerShown: false }}
-          screenLayout={({ children }) => (
-            <CrashGuard>
+          screenLayout={({ route, children }) => (
+            <CrashGuard frame={route.name === 'Home' ? undefined : withWayBack}>
               <OverlayHost>{children}</OverlayHost>
             </CrashGuard>
           )}

@@ -17,8 +17,14 @@ function Crashed({ onRetry }: { onRetry: () => void }): ReactElement {
   );
 }
 
+interface CrashGuardProps {
+  /** Surrounds the notice, as with a header that leads back. */
+  frame?: (notice: ReactElement) => ReactElement;
+  children: ReactNode;
+}
+
 /** An error while drawing would otherwise end the process, and a call along with it. */
-export class CrashGuard extends Component<{ children: ReactNode }, { crashed: boolean }> {
+export class CrashGuard extends Component<CrashGuardProps, { crashed: boolean }> {
   static override contextType = PhoneContext;
   override state = { crashed: false };
 
@@ -32,6 +38,7 @@ export class CrashGuard extends Component<{ children: ReactNode }, { crashed: bo
 
   override render(): ReactNode {
     if (!this.state.crashed) return this.props.children;
-    return <Crashed onRetry={() => this.setState({ crashed: false })} />;
+    const notice = <Crashed onRetry={() => this.setState({ crashed: false })} />;
+    return this.props.frame?.(notice) ?? notice;
   }
 }
