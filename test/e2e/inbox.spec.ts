@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns/addDays';
+import { testServer } from '../support/company';
 import { closeAs, conversationOf, customerSays, storeCalls } from '../support/inbox';
 import { stored } from '../support/stored';
 import { button, expect, openTab, test } from './fixtures';
@@ -55,6 +57,8 @@ test('acceptance 8: a transfer brings its note and the full history', async ({
   await openTab(annas, 'Clients');
   await conversationRows(annas).click();
   await composer(annas).fill('It is. A colleague will quote delivery.');
+  await button(annas, 'Back').click();
+  await conversationRows(annas, 'Draft: It is.').click();
   await button(annas, 'Send').click();
   await expect(annas.getByText('Reply: It is.')).toBeAttached();
   await button(annas, 'Conversation menu').click();
@@ -101,28 +105,30 @@ test('acceptance 9: MAX and Unattended list only unattended MAX conversations', 
   const { anna } = company.employees;
   await customerSays(company, { channel: 'max', name: 'Waiting Max', at: Date.now() - 3_630_000 });
   await conversationOf(anna, { channel: 'max', name: 'Taken Max' });
-  await closeAs(
-    anna,
-    (await conversationOf(anna, { channel: 'max', name: 'Done Max' })).conversationId,
-  );
+  const done = await conversationOf(anna, { channel: 'max', name: 'Done Max' });
+  await closeAs(anna, done.conversationId);
   await customerSays(company, { channel: 'email', address: 'a@example.com', name: 'Waiting Mail' });
   // These fill the first page, so a filter finds the others only by asking the server.
   await Promise.all(Array.from({ length: 26 }, () => customerSays(company)));
   const page = await openPhone(anna);
   const toggle = (name) => page.getByRole('checkbox', { name }).click();
+  const choose = (name) => page.getByRole('radio', { name }).click();
   const rows = conversationRows(page);
 
   await openTab(page, 'Clients, 29 unread');
   await expect(rows.first()).toContainText('Visitor');
   await toggle('MAX');
   await expect(rows).toHaveCount(3);
-  await toggle('Unattended');
+  await choose('Private');
+  await expect(rows).toHaveText([/Taken Max/]);
+  await choose('Unattended');
   await expect(rows).toHaveText([/Waiting Max/]);
   await expect(rows).toHaveAccessibleName(/^MAX .*1 unread Unattended Waiting 1 h/);
   await toggle('E-mail');
   await expect(rows).toHaveCount(2);
 
-  for (const name of ['MAX', 'E-mail', 'All']) await toggle(name);
+  for (const name of ['MAX', 'E-mail']) await toggle(name);
+  await choose('All');
   await rows.first().hover();
   await scrollUntil(conversationRows(page, 'Waiting Max'), 1500);
 
@@ -133,6 +139,25 @@ test('acceptance 9: MAX and Unattended list only unattended MAX conversations', 
       .poll(async () => (await stored('preferences', anna.id))?.muteUnattended)
       .toBe(true);
     await expect(page.getByRole('switch')).toBeChecked();
+  });
+
+  await test.step('offline, a new filter sifts what the phone has', async () => {
+    await button(page, 'Back').click();
+    await page.context().setOffline(true);
+    await choose('Closed');
+    await expect(rows).toHaveText([/Done Max/]);
+  });
+
+  await test.step('left open overnight, the list moves on a day', async () => {
+    const { lastMessageAt } = await stored('clientConversations', done.conversationId);
+    await page.clock.setSystemTime(addDays(lastMessageAt, 1));
+    await page.evaluate(() => {
+      for (const value of ['hidden', 'visible']) {
+        Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange'));
+      }
+    });
+    await expect(rows).toContainText('Yesterday');
   });
 });
 
@@ -184,11 +209,18 @@ test('a card gathers one person’s channels and calls into one history', async 
     await expect(shown(page, text)).toBeVisible();
   }
 
+  const { customerId } = await stored('clientConversations', conversationId);
   await test.step('messages behind more than a page of calls are still reached', async () => {
-    const { customerId } = await stored('clientConversations', conversationId);
     await storeCalls(boris, Array(25).fill({ customerId, direction: 'out' }));
     await expect(shown(page, 'Outgoing call')).toBeVisible();
     await page.getByRole('log').hover();
     await scrollUntil(shown(page, 'By mail'), -600);
+  });
+
+  await test.step('a screen that cannot be drawn can still be left', async () => {
+    await testServer().db.doc(`customers/${customerId}`).update({ conversations: null });
+    await expect(shown(page, 'Could not load this')).toBeVisible();
+    await button(page, 'Back').click();
+    await expect(button(page, 'Back')).toBeHidden();
   });
 });

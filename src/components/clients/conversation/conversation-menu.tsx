@@ -43,9 +43,12 @@ export function ConversationMenu({
     else letGo();
   };
 
-  const item = (title: string, glyph: Glyph, act: () => void): ReactElement => (
+  const item = (title: string, glyph: Glyph, act: () => void, effect?: string): ReactElement => (
     <Row
       title={title}
+      detail={effect}
+      aria-label={title}
+      accessibilityHint={effect}
       leading={<Icon glyph={glyph} size="lg" tone="primary" />}
       onPress={() => {
         hide();
@@ -65,11 +68,17 @@ export function ConversationMenu({
       <Sheet flush open={open} onClose={hide} title={t('menu.title')}>
         {assigneeId === account.userId ? (
           <>
-            {item(t('menu.transfer'), IconUserShare, afterReplies(onTransfer))}
+            {item(
+              t('menu.transfer'),
+              IconUserShare,
+              afterReplies(onTransfer),
+              t('menu.transferEffect'),
+            )}
             {item(
               t('menu.close'),
               IconCircleCheck,
               afterReplies(() => close.mutate({ conversationId, seenAt: previewAt })),
+              t('menu.closeEffect'),
             )}
           </>
         ) : (

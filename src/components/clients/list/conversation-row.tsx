@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ClientConversation, ConversationStatus } from '@schemas/conversation';
+import { previewOf } from '@schemas/message';
 import { describePreview } from '@schemas/push';
 import { Badge, UnreadBadge } from '@/components/ui/badge';
 import { Tappable } from '@/components/ui/tappable';
@@ -11,9 +12,11 @@ import type { Fill } from '@/constants/colors';
 import { space } from '@/constants/tokens';
 import { useCustomerTitle } from '@/hooks/use-customer-title';
 import { useDates } from '@/hooks/use-dates';
+import { useDraft } from '@/hooks/use-draft';
 import { useEmployeeName } from '@/hooks/use-employee-name';
 import { useMe } from '@/hooks/use-services';
 import { useSettings } from '@/hooks/use-settings';
+import { hasContent } from '@/services/chat/drafts';
 import { ChannelIcon } from '../channel-icon';
 import { WaitingTime } from '../waiting-time';
 
@@ -28,13 +31,15 @@ export function ConversationRow({
 }: {
   conversation: ClientConversation;
 }): ReactElement {
-  const { t } = useTranslation('inbox');
+  const { t } = useTranslation(['inbox', 'chat']);
   const navigation = useNavigation();
   const [{ language }] = useSettings();
   const [me, nameOf, titleOf, dates] = [useMe(), useEmployeeName(), useCustomerTitle(), useDates()];
   const { id, channel, status, assigneeId, preview, unread, unansweredAt } = conversation;
-  const said = describePreview(preview, language);
+  const draft = useDraft(id);
   const isNew = unread > 0;
+  const drafted = !isNew && hasContent(draft);
+  const said = describePreview(drafted ? previewOf(draft) : preview, language);
 
   return (
     <Tappable
@@ -66,7 +71,8 @@ export function ConversationRow({
             numberOfLines={1}
             style={styles.wide}
           >
-            {preview.authorType === 'employee' ? t('list.reply', { said }) : said}
+            {drafted && <Text variant="detail" tone="danger">{`${t('chat:list.draft')}: `}</Text>}
+            {!drafted && preview.authorType === 'employee' ? t('list.reply', { said }) : said}
           </Text>
           <UnreadBadge count={unread} />
         </View>

@@ -21,21 +21,25 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElemen
   const { channels, statuses } = filter;
   return (
     <View style={styles.rows}>
-      <ChipRow>
-        <Chip
-          label={t('list.all')}
-          selected={statuses.length === 0}
-          onPress={() => onChange({ channels, statuses: [] })}
-        />
-        {STATUSES.map((status) => (
+      <View role="radiogroup" aria-label={t('list.status')}>
+        <ChipRow>
           <Chip
-            key={status}
-            label={t(`filters.${status}`)}
-            selected={statuses.includes(status)}
-            onPress={() => onChange({ channels, statuses: toggled(statuses, status) })}
+            role="radio"
+            label={t('list.all')}
+            selected={statuses.length === 0}
+            onPress={() => onChange({ channels, statuses: [] })}
           />
-        ))}
-      </ChipRow>
+          {STATUSES.map((status) => (
+            <Chip
+              key={status}
+              role="radio"
+              label={t(`filters.${status}`)}
+              selected={statuses.includes(status)}
+              onPress={() => onChange({ channels, statuses: [status] })}
+            />
+          ))}
+        </ChipRow>
+      </View>
       <ChipRow>
         {CHANNELS.map((channel) => (
           <Chip
