@@ -1,5 +1,6 @@
-import type { Page } from '@playwright/test';
-import { addCustomerWithPhone, recordsOf } from '../support/calls';
+import type { Locator, Page } from '@playwright/test';
+import { act } from '../support/actions';
+import { recordsOf } from '../support/calls';
 import { button, cutOffServer, expect, signIn, test } from './fixtures';
 import { expectTone, giveTone, OUTSIDE_TONE, pbxOf } from './phone-lab';
 
@@ -14,6 +15,18 @@ const see = (page: Page, text: string) =>
 const lineIsUp = (page: Page) =>
   expect(button(page, 'Line registered')).toBeVisible({ timeout: 45_000 });
 const isTalking = (page: Page) => expect(button(page, 'Transfer')).toBeEnabled();
+
+/** The second half carries its own time, since a slow machine takes long to draw what it hits. */
+async function doubleTap(first: Locator, appearing: Locator) {
+  const { x, y, width, height } = await first.boundingBox();
+  const tap = (element, { timeStamp, ...place }) => {
+    const click = new MouseEvent('click', { bubbles: true, ...place });
+    element.dispatchEvent(Object.defineProperty(click, 'timeStamp', { value: timeStamp }));
+  };
+  const place = { clientX: x + width / 2, clientY: y + height / 2 };
+  await first.evaluate(tap, { ...place, timeStamp: 1 });
+  await appearing.evaluate(tap, { ...place, timeStamp: 150 });
+}
 
 async function dial(page: Page, number: string) {
   await press(page, 'Open the dialer');
@@ -107,7 +120,8 @@ test('busy, cancel, keypad tones and "End and answer" each leave one right row',
   openOutside,
 }) => {
   const { employees } = company;
-  await addCustomerWithPhone(company.id, 'Maria Ivanova', STRANGER);
+  const maria = { name: 'Maria Ivanova', phones: [STRANGER], emails: [] };
+  await act(employees.anna, 'inbox.createCustomer', maria);
   const [anna, boris, outside] = await Promise.all([
     openPhone(employees.anna),
     openPhone(employees.boris),
@@ -117,7 +131,10 @@ test('busy, cancel, keypad tones and "End and answer" each leave one right row',
 
   await anna.context().grantPermissions(['clipboard-read', 'clipboard-write', 'microphone']);
   await anna.evaluate(() => navigator.clipboard.writeText('\u202a+7 (903) 555–01–99\u202c'));
-  for (const name of ['Open the dialer', 'Paste', 'Call']) await press(anna, name);
+  // The second halves of these double taps land on "#" and on "Hang up".
+  await doubleTap(button(anna, 'Open the dialer'), button(anna, '#'));
+  await press(anna, 'Paste');
+  await doubleTap(button(anna, 'Call'), button(anna, 'Hang up'));
   await outside.reaches({ state: 'ringing', to: STRANGER });
   await outside.hangUp(486);
   await see(anna, 'The line is busy');
@@ -143,7 +160,9 @@ test('busy, cancel, keypad tones and "End and answer" each leave one right row',
 
   await outside.call('101', STRANGER);
   await press(anna, 'Answer');
-  await expect(button(anna, 'Customer history')).toBeVisible();
+  await press(anna, 'Customer history');
+  await see(anna, 'Outgoing call · Busy');
+  await press(anna, 'Back');
   await press(anna, 'Transfer');
   await anna.getByRole('radio', { name: 'Boris Lebedev' }).click();
   await press(anna, 'Transfer now');
@@ -302,4 +321,18 @@ test('a paused line turns callers away as missed, also after a restart', async (
   await outside.call('101', STRANGER);
   await press(anna, 'Decline');
   await expectRecords(company.employees.anna, 'in declined', 'in missed');
+
+  await test.step('a line that stays down says so in words, until it is back', async () => {
+    for (const name of ['Back', 'Back']) await press(anna, name);
+    await anna.clock.install();
+    await pbxOf(company, { running: false });
+    const notice = anna.getByText('Your line is down');
+    await expect(async () => {
+      await anna.clock.fastForward(5000);
+      expect(await notice.isVisible()).toBe(true);
+    }).toPass({ intervals: [50], timeout: 20_000 });
+    await pbxOf(company, { running: true });
+    await press(anna, /^Line /);
+    await expect(notice).toBeHidden();
+  });
 });

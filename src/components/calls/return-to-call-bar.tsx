@@ -1,3 +1,4 @@
+import IconMicrophoneOff from '@tabler/icons-react-native/IconMicrophoneOff';
 import IconPhoneCall from '@tabler/icons-react-native/IconPhoneCall';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,9 +21,14 @@ function Bar({ call }: { call: Call }): ReactElement {
   const { title } = useCaller(call.remoteNumber);
   const route = useCallRoute();
   const status = statusOf(call);
+  const interrupted = call.connectedAt !== null && status !== null;
   return (
-    <Tappable aria-label={t('call.return')} onPress={() => route.show()} style={styles.bar}>
-      <Icon glyph={IconPhoneCall} tone="onFill" />
+    <Tappable
+      aria-label={t('call.return')}
+      onPress={() => route.show()}
+      style={[styles.bar, interrupted && styles.interrupted]}
+    >
+      <Icon glyph={call.muted ? IconMicrophoneOff : IconPhoneCall} tone="onFill" />
       <Text weight="semibold" tone="onFill" numberOfLines={1} style={styles.name}>
         {title}
       </Text>
@@ -51,6 +57,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     backgroundColor: fills.primary,
   },
+  interrupted: { backgroundColor: fills.warning },
   name: { flex: 1 },
   status: { maxWidth: '55%' },
 });

@@ -34,6 +34,7 @@ export function DialerScreen(): ReactElement {
   const typed = useTypedNumber();
   const parsed = parseNumber(typed.text);
   const problem = 'problem' in parsed ? parsed.problem : null;
+  const call = (): void => placeCall(typed.text);
 
   async function paste(): Promise<void> {
     const copied = (await getStringAsync().catch(() => '')).trim();
@@ -53,7 +54,7 @@ export function DialerScreen(): ReactElement {
       )}
       <Suggestions typed={useDeferredValue(typed.text)} />
       <View style={[styles.panel, { paddingBottom: bottom + space.md }]}>
-        <NumberField typed={typed} />
+        <NumberField typed={typed} onSubmit={call} />
         {problem && problem !== 'no-number' && (
           <Text role="alert" variant="detail" tone="danger" centered>
             {t(`refusals.${problem}`)}
@@ -70,7 +71,7 @@ export function DialerScreen(): ReactElement {
             aria-label={t('dialer.call')}
             feel="medium"
             disabled={!registered || problem !== null}
-            onPress={() => placeCall(typed.text)}
+            onPress={call}
           >
             <IconDisc glyph={IconPhone} fill="primary" size={64} />
           </Tappable>

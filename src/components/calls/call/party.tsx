@@ -52,7 +52,11 @@ export function Party({ number, avatar, pulsing, children }: PartyProps): ReactE
           variant="ghost"
           icon={'customerId' in card ? IconHistory : IconUserPlus}
           label={t('customerId' in card ? 'customer.history' : 'customer.add')}
-          onPress={() => navigation.navigate('Customer', card)}
+          onPress={() =>
+            'customerId' in card
+              ? navigation.navigate('History', card)
+              : navigation.navigate('Customer', card)
+          }
         />
       )}
     </View>

@@ -10,8 +10,14 @@ function sizeFor({ length }: string): number {
   return length > 14 ? typography.headline.fontSize : typography.display.fontSize;
 }
 
+interface NumberFieldProps {
+  typed: TypedNumber;
+  /** Enter on a hardware keyboard. */
+  onSubmit: () => void;
+}
+
 /** A real text field, for the caret and the system's paste, that never opens the keyboard. */
-export function NumberField({ typed }: { typed: TypedNumber }): ReactElement {
+export function NumberField({ typed, onSubmit }: NumberFieldProps): ReactElement {
   const { t } = useTranslation('calls');
   const { colors } = useTheme();
   return (
@@ -24,6 +30,7 @@ export function NumberField({ typed }: { typed: TypedNumber }): ReactElement {
       onChangeText={typed.setText}
       selection={typed.selection}
       onSelectionChange={({ nativeEvent }) => typed.select(nativeEvent.selection)}
+      onSubmitEditing={onSubmit}
       showSoftInputOnFocus={false}
       autoCorrect={false}
       autoComplete="off"

@@ -6,7 +6,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isMissed, type LoggedCall } from '@schemas/call-record';
 import { parseNumber } from '@schemas/phone-number';
-import { IconDisc } from '@/components/ui/icon';
+import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/row';
 import { showToast } from '@/components/ui/toast';
@@ -47,14 +47,14 @@ export const CallRow = memo(function CallRow({ call, callButton }: CallRowProps)
       titleTone={isMissed(call) ? 'danger' : 'strong'}
       detail={`${time} · ${duration ?? outcome}`}
       leading={<CallIcon call={call} />}
-      trailing={callButton && <IconDisc glyph={IconPhone} fill="primary" size={36} />}
+      trailing={callButton && <Icon glyph={IconPhone} size="lg" tone="primary" />}
       onPress={callBack}
       action={
         card && (
           <IconButton
             icon={isCustomer ? IconUserCircle : IconUserPlus}
             tone={isCustomer ? 'primary' : 'muted'}
-            label={t(isCustomer ? 'customer.historyOf' : 'customer.addNumber', { name: title })}
+            label={t(isCustomer ? 'customer.cardOf' : 'customer.addNumber', { name: title })}
             onPress={() => navigation.navigate('Customer', card)}
           />
         )

@@ -6,9 +6,12 @@ import { outcomeOf } from '@/services/call-log/outcome';
 export function useCallWords(call: LoggedCall): { outcome: string; duration: string | null } {
   const { t } = useTranslation('calls');
   const [minutes, seconds] = [Math.floor(call.durationSec / 60), call.durationSec % 60];
-  const duration = t(minutes > 0 ? 'log.minutes' : 'log.seconds', { minutes, seconds });
+  const parts = [
+    minutes > 0 && t('log.minutes', { minutes }),
+    (seconds > 0 || minutes === 0) && t('log.seconds', { seconds }),
+  ];
   return {
     outcome: t(`outcomes.${outcomeOf(call)}`),
-    duration: call.result === 'answered' ? duration : null,
+    duration: call.result === 'answered' ? parts.filter(Boolean).join(' ') : null,
   };
 }
