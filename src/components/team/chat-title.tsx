@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { TeamChat } from '@schemas/team-chat';
 import type { User } from '@schemas/user';
-import { Text } from '@/components/ui/text';
+import { HeaderTitle } from '@/components/ui/header-title';
 import { useChatTitle, useTypingText } from '@/hooks/use-team-chat';
 import { ChatAvatar } from './chat-avatar';
 
@@ -22,23 +21,11 @@ export function ChatTitle({ chat, colleague }: ChatTitleProps): ReactElement {
     ? t('group.memberCount', { count: chat.memberIds.length })
     : colleague && t('common:extension', { extension: colleague.extension });
   return (
-    <View style={styles.title}>
-      <ChatAvatar title={title} group={group} />
-      <View style={styles.lines}>
-        <Text role="heading" weight="semibold" tone="strong" numberOfLines={1}>
-          {title}
-        </Text>
-        {detail && (
-          <Text variant="caption" tone={typing ? 'primary' : 'muted'} numberOfLines={1}>
-            {typing ?? detail}
-          </Text>
-        )}
-      </View>
-    </View>
+    <HeaderTitle
+      title={title}
+      detail={typing ?? detail}
+      detailTone={typing ? 'primary' : 'muted'}
+      picture={<ChatAvatar title={title} group={group} />}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  title: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  lines: { flex: 1 },
-});

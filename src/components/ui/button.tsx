@@ -65,7 +65,7 @@ export function Button({
 const useStyles = themedStyles((colors) => ({
   base: {
     minHeight: TOUCH,
-    minWidth: TOUCH,
+    minWidth: 64,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

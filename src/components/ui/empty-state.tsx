@@ -32,7 +32,7 @@ export function EmptyState({
           {text}
         </Text>
       ) : null}
-      {action && <Button {...action} style={styles.apart} />}
+      {action && <Button {...action} style={styles.action} />}
     </View>
   );
 }
@@ -46,5 +46,6 @@ const styles = StyleSheet.create({
     padding: space.xl,
   },
   apart: { marginTop: space.sm },
+  action: { marginTop: space.sm, minWidth: 144 },
   text: { maxWidth: 300 },
 });

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { CALL_OUTCOMES } from '@schemas/call-stats';
 import { CallRow } from '@/components/calls/log/call-row';
 import { CardList } from '@/components/ui/card-list';
+import { HeaderTitle } from '@/components/ui/header-title';
 import { Segments } from '@/components/ui/segments';
-import { Text } from '@/components/ui/text';
 import { space } from '@/constants/tokens';
 import { useAgentCalls } from '@/hooks/use-call-stats';
 import { useDates } from '@/hooks/use-dates';
@@ -27,14 +27,7 @@ export function AgentCallsScreen({ route }: ScreenProps<'AgentCalls'>): ReactEle
   const list = useAgentCalls({ ...rangeOf(days), agentId, outcomes });
 
   const title = (
-    <>
-      <Text role="heading" weight="semibold" tone="strong" centered numberOfLines={1}>
-        {nameOf(agentId)}
-      </Text>
-      <Text variant="caption" tone="muted" centered numberOfLines={1}>
-        {t('stats.title', { days: daysLabel })}
-      </Text>
-    </>
+    <HeaderTitle title={nameOf(agentId)} detail={t('stats.title', { days: daysLabel })} />
   );
   return (
     <Screen title={title} layout="fill">

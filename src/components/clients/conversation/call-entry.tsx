@@ -36,6 +36,8 @@ export function CallEntry({ call }: { call: CallRecord }): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   entry: {
+    // Calls come in runs, whose edges should line up.
+    minWidth: 272,
     maxWidth: '88%',
     flexDirection: 'row',
     alignSelf: 'center',
