@@ -2,16 +2,17 @@ import { subDays } from 'date-fns/subDays';
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import type { LoggedCall } from '@schemas/call-record';
 import { FORMAT_VERSION } from '@schemas/document';
-import { matchKey } from '@schemas/phone-number';
+import { digitsOf, matchKey } from '@schemas/phone-number';
 import type { User } from '@schemas/user';
 import { all, collection } from '../../functions/src/core/documents';
 import type { Ports } from '../stack/addresses';
 import { emulatorServer } from '../stack/emulator-server';
 import type { SeededCompany } from './company';
+import { STORIES } from './customer-stories';
 
 const MINUTE = 60_000;
-const CUSTOMERS = ['+79165550142', '+79035550117', '+74955550188', '+79215550163', '+79265550129'];
-/** The first is in the dev handset's address book. */
+const CUSTOMERS = STORIES.flatMap(({ phone }) => (phone ? `+${digitsOf(phone)}` : []));
+/** The first two are in the dev handset's address book. */
 const OTHERS = ['+74955550117', '+78125550174', '+79995550108'];
 
 type Kind = Pick<LoggedCall, 'direction' | 'result' | 'detail'>;
@@ -82,7 +83,7 @@ export async function seedCalls(ports: Ports, company: SeededCompany): Promise<v
   await Promise.all(
     team.map((user) => {
       const colleagues = team.filter((other) => other !== user).map((other) => other.extension);
-      const numbers = [...CUSTOMERS, ...CUSTOMERS, ...OTHERS, ...colleagues];
+      const numbers = [...CUSTOMERS, ...OTHERS, ...colleagues];
       return writeCalls(emulatorServer(ports).db, user, weekOfCalls(user.extension, numbers));
     }),
   );

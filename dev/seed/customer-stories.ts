@@ -153,4 +153,10 @@ export const STORIES: Story[] = [
     ],
   },
   { name: 'Sergey Morozov', phone: '+7 926 555-01-29', exchanges: [] },
+  { name: 'Irina Zaitseva', phone: '+7 905 555-01-34', exchanges: [] },
+  { name: 'Kirill Belov', phone: '+7 911 555-01-56', exchanges: [] },
+  { name: 'Tatiana Kim', phone: '+7 495 555-01-71', exchanges: [] },
+  { name: 'Roman Titov', phone: '+7 985 555-01-93', exchanges: [] },
+  { name: 'Alla Nikitina', phone: '+7 812 555-01-25', exchanges: [] },
+  { name: 'Timur Aliev', phone: '+7 917 555-01-68', exchanges: [] },
 ];

@@ -49,7 +49,7 @@ export async function capture(page: Page, name: string, widths = [320, 390]) {
         'new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)))',
       );
       await page.screenshot({ path: `.cache/screens/${picture}.png` });
-      if (width === widths.at(-1) && language === 'en') await expectAccessible(page, picture);
+      if (width === widths.at(-1)) await expectAccessible(page, picture);
     }
   }
 }
