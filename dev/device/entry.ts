@@ -1,8 +1,6 @@
 // A development build: the phone's real parts, on the emulators and the local push and media.
 import { registerRootComponent } from 'expo';
-import { getReactNativePersistence } from 'firebase/auth';
-// It declares the type of getReactNativePersistence.
-import type {} from '@/api-client/phone-backend';
+import { phonePersistence } from '@/api-client/phone-backend';
 import { createApp } from '@/create-app';
 import { phoneParts } from '@/platform/phone';
 import { registerBackgroundTask } from '@/platform/phone/background-task';
@@ -15,7 +13,7 @@ const ports = portsFrom(FIRST_PORT);
 
 const { App, sync } = createApp({
   ...phoneParts,
-  backend: connectEmulators(ports, getReactNativePersistence(phoneParts.storage)),
+  backend: connectEmulators(ports, phonePersistence(phoneParts.storage)),
   push: localPushGateway(ports, phoneParts.storage),
   media: deviceMediaStore,
 });
