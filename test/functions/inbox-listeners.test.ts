@@ -1,5 +1,4 @@
 import { expect, it, onTestFinished } from 'vitest';
-import { createStore } from 'zustand/vanilla';
 import { savePreferences } from '@/api-client/preferences';
 import { followLists } from '@/services/inbox/followed-lists';
 import { raiseInboxNotices } from '@/services/inbox/listener-notices';
@@ -9,8 +8,6 @@ import { clientOf } from '../support/client';
 import { newCompany } from '../support/company';
 import { conversationOf, customerSays } from '../support/inbox';
 import { memoryStorage } from '../support/memory-storage';
-
-const PATIENTLY = { timeout: 20_000 };
 
 it('raises the same notices from listeners when there is no push gateway', async () => {
   const company = await newCompany();
@@ -22,7 +19,6 @@ it('raises the same notices from listeners when there is no push gateway', async
     userId: anna.id,
     companyId: company.id,
     saved: openSavedData(memoryStorage()),
-    settings: { store: createStore(() => ({ language: 'en' })) },
     noteRefusal() {},
     onClose: onTestFinished,
   };
@@ -31,22 +27,20 @@ it('raises the same notices from listeners when there is no push gateway', async
   await mute(false);
   const lists = followLists(account);
   const raised = [];
-  raiseInboxNotices(
-    account,
-    { raise: (_, { name }, { text }) => raised.push(`${name} | ${text}`) },
-    lists,
-  );
-  const hears = (notice) => expect.poll(() => raised.at(-1), PATIENTLY).toBe(notice);
+  function raise(compose) {
+    const { title, body } = compose('en');
+    raised.push(`${title} | ${body}`);
+  }
+  raiseInboxNotices(account, { raise }, lists);
+  const hears = (notice) => expect.poll(() => raised.at(-1)).toBe(notice);
   for (const { store } of Object.values(lists)) {
-    await expect.poll(() => store.getState().source, PATIENTLY).toBe('server');
+    await expect.poll(() => store.getState().source).toBe('server');
   }
 
   await customerSays(company, { name: 'Pavel' });
   await hears('Pavel | Waiting for an agent: Hello');
   await mute(true);
-  await expect
-    .poll(() => lists.preferences.store.getState().items[0].muteUnattended, PATIENTLY)
-    .toBe(true);
+  await expect.poll(() => lists.preferences.store.getState().items[0].muteUnattended).toBe(true);
   await customerSays(company, { name: 'Muted' });
   await act(boris, 'inbox.transfer', { conversationId, toUserId: anna.id, note: '' });
   await hears('Maria | Transferred to you: Hello');

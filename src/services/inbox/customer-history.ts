@@ -2,7 +2,7 @@ import type { CallRecord } from '@schemas/call-record';
 import type { ClientConversation } from '@schemas/conversation';
 import type { Customer } from '@schemas/customer';
 import { watchConversation } from '@/api-client/conversations';
-import { watchCustomerCalls } from '@/api-client/customer-calls';
+import { watchCustomerCalls } from '@/api-client/call-records';
 import { watchCustomer, watchCustomerOf } from '@/api-client/customers';
 import { openLiveList, type LiveList, type LiveListOptions } from '../live/live-list';
 import { asList } from '../live/sources';

@@ -25,9 +25,7 @@ export function raiseInboxNotices(
 ): void {
   function announce(news: InboxNews): void {
     if (news.kind === 'waiting' && preferences.store.getState().items[0]?.muteUnattended) return;
-    const { language } = account.settings.store.getState();
-    const { title, body, ...about } = inboxNotice(news, account.userId, language);
-    notices.raise(about, { name: title }, { text: body, attachmentType: null });
+    notices.raise((language) => inboxNotice(news, account.userId, language));
   }
 
   async function announceTakeOver({

@@ -32,7 +32,7 @@ function start({ gateway }) {
     directory: createStore<any>(() => ({ byId: new Map([['boris', { displayName: 'Борис' }]]) })),
   });
   const list = (source, ...items) => store.setState({ source, items });
-  return { phone, notices, list };
+  return { account, phone, notices, list };
 }
 
 const chat = (lastMessageAt, { authorId = 'boris', ...rest }: any = {}) => ({
@@ -82,6 +82,14 @@ describe('with no gateway', () => {
     expect(phone.shown).toEqual([
       { ...notice, messageId: 'm2', title: 'Продажи', body: 'Борис: Фото' },
     ]);
+  });
+
+  it('shows nothing that is still on its way when the session ends', async () => {
+    const { account, phone, list } = start({ gateway: false });
+    list('server', chat(1));
+    await account.close();
+    list('server', chat(2));
+    expect(phone.shown).toEqual([]);
   });
 
   it('announces what came while the app was not running, in a new chat too', () => {

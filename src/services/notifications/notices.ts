@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Preview } from '@schemas/message';
-import { wordNotice, type MessagePush, type Sender } from '@schemas/push';
+import type { Language } from '@schemas/device';
+import type { MessagePush } from '@schemas/push';
 import type { Unsubscribe } from '@/platform/subscription';
 import type { Account } from '../session/account';
 
@@ -8,11 +8,7 @@ export interface Notices {
   /** The notification that the user tapped, until a screen has taken it. */
   tapped: StoreApi<{ notice: MessagePush | null }>;
   /** For a listener that saw a new message. With a gateway, the server's push announces it. */
-  raise(
-    about: Pick<MessagePush, 'kind' | 'conversationId' | 'messageId'>,
-    sender: Sender,
-    preview: Preview,
-  ): void;
+  raise(compose: (language: Language) => MessagePush): void;
   /** Clears these conversations' notifications, and raises none until it is undone. */
   onScreen(conversationIds: string[]): Unsubscribe;
 }
@@ -24,9 +20,10 @@ export function startNotices(
   const { push, notifications, foreground } = account.platform;
   const tapped = createStore<{ notice: MessagePush | null }>(() => ({ notice: null }));
   const screens = new Set<string[]>();
+  let closed = false;
 
   function show(notice: MessagePush): void {
-    if (notice.userId !== userId) return;
+    if (closed || notice.userId !== userId) return;
     const open = [...screens].some((ids) => ids.includes(notice.conversationId));
     if (open && foreground.isActive()) return;
     notifications.show(notice, account.i18n.t('chat:messages')).catch(log.failure('notifying'));
@@ -38,14 +35,15 @@ export function startNotices(
       if (notice.userId === userId) tapped.setState({ notice });
     }),
   ];
-  account.onClose(() => subscriptions.forEach((unsubscribe) => unsubscribe?.()));
+  account.onClose(() => {
+    closed = true;
+    subscriptions.forEach((unsubscribe) => unsubscribe?.());
+  });
 
   return {
     tapped,
-    raise(about, sender, preview) {
-      if (push) return;
-      const { language } = account.settings.store.getState();
-      show({ type: 'message', userId, ...about, ...wordNotice(sender, preview, language) });
+    raise(compose) {
+      if (!push) show(compose(account.settings.store.getState().language));
     },
     onScreen(conversationIds) {
       const screen = [...conversationIds];

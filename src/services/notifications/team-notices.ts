@@ -1,3 +1,4 @@
+import { wordNotice } from '@schemas/push';
 import type { TeamChat } from '@schemas/team-chat';
 import { unreadIn, type ReadMarkers } from '../chat/read-markers';
 import { withNewMessage } from '../chat/team-chats';
@@ -22,11 +23,15 @@ export function raiseTeamNotices(
       if (!preview || preview.authorId === userId) continue;
       if (unreadIn(chat, userId, parts.markers.seen.getState()) === 0) continue;
       const author = parts.directory.getState().byId.get(preview.authorId);
-      parts.notices.raise(
-        { kind: 'team', conversationId: chat.id, messageId: preview.messageId },
-        { name: author?.displayName ?? i18n.t('chat:colleague'), group: chat.name },
-        preview,
-      );
+      const sender = { name: author?.displayName ?? i18n.t('chat:colleague'), group: chat.name };
+      parts.notices.raise((language) => ({
+        type: 'message',
+        kind: 'team',
+        userId,
+        conversationId: chat.id,
+        messageId: preview.messageId,
+        ...wordNotice(sender, preview, language),
+      }));
     }
   });
 }
