@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { TeamChat } from '@schemas/team-chat';
-import { firstUnread, unreadStartsEarlier } from '@/services/chat/read-markers';
+import { firstUnread, unreadStartsEarlier } from '@/services/chat/first-unread';
 import type { WindowView } from './use-message-window';
 import { useOnScreen } from './use-on-screen';
 import { useWorkspace } from './use-services';

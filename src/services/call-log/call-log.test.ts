@@ -95,6 +95,17 @@ test('calls made offline survive a restart, and are all reported when the networ
   expect(await log.saved.kept.names('')).toEqual([]);
 });
 
+test('a call that cannot be read at start is read again, and reported', async () => {
+  const server = fakeServer();
+  const { storage, record } = await open(server, { online: false });
+  await record([ended(1)]);
+  const reads = vi.spyOn(storage, 'getItem').mockRejectedValue(new Error('database is locked'));
+  await open(server, { storage });
+  reads.mockRestore();
+  await pass(60_000);
+  expect(server.rows).toHaveLength(1);
+});
+
 test('a session that ends sends what waits in one last request, and keeps it if that fails', async () => {
   const server = fakeServer();
   server.report.mockRejectedValue(new Error('refused'));

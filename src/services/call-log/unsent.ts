@@ -1,12 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { MAX_REPORTED_AT_ONCE } from '@schemas/actions/calls';
 import type { CallReport } from '@schemas/call-record';
-import { createSerial } from '@/utils/serial';
+import { keepSending } from '../live/keep-sending';
 import type { Account } from '../session/account';
+import { loadKept } from '../storage/load-kept';
 import { mergeRows, PAGE_SIZE, withoutRows } from './rows';
 
 const PREFIX = 'call/';
-const RETRY_MS = 15_000;
 
 /** Names sort by time, so the newest can be read first. */
 const nameOf = ({ startedAt, callId }: CallReport): string =>
@@ -24,52 +24,29 @@ interface UnsentCalls {
 
 /** The calls that the server has not heard of. None is dropped, however long that takes. */
 export function openUnsentCalls(
-  { saved, network, log, onClose }: Pick<Account, 'saved' | 'network' | 'log' | 'onClose'>,
+  account: Pick<Account, 'saved' | 'network' | 'log' | 'onClose'>,
   send: (calls: CallReport[]) => Promise<void>,
 ): UnsentCalls {
+  const { saved, network } = account;
   const store = createStore<{ calls: CallReport[] }>(() => ({ calls: [] }));
   const show = (more: CallReport[]): void =>
     store.setState(({ calls }) => ({ calls: mergeRows(calls, more) }));
-  const inTurn = createSerial();
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let loaded = false;
-  let closed = false;
 
-  async function load(): Promise<void> {
-    const names = (await saved.kept.names(PREFIX)).sort().reverse();
-    for (const part of [names.slice(0, PAGE_SIZE), names.slice(PAGE_SIZE)]) {
-      const reading = part.map((name) =>
-        saved.kept.read<CallReport>(name).catch(log.failure('reading a call')),
-      );
-      show((await Promise.all(reading)).flatMap((call) => call ?? []));
-    }
-    loaded = true;
+  function takeStored(byName: Record<string, CallReport>): void {
+    show(Object.values(byName));
+    void flush();
   }
+  const loaded = loadKept(account, PREFIX, takeStored, PAGE_SIZE);
 
-  async function sendAll(): Promise<void> {
-    clearTimeout(timer);
-    if (!loaded) await load();
-    while (!closed && network.getState().online && store.getState().calls.length > 0) {
+  const sendAll = keepSending(account, 'reporting calls', async (maySend) => {
+    while (maySend() && store.getState().calls.length > 0) {
       const batch = store.getState().calls.slice(0, MAX_REPORTED_AT_ONCE);
       await send(batch);
       await saved.kept.remove(...batch.map(nameOf));
       store.setState(({ calls }) => ({ calls: withoutRows(calls, batch) }));
     }
-  }
-
-  function tryLater(error: unknown): void {
-    log.failure('reporting calls')(error);
-    if (!closed) timer = setTimeout(() => void flush(), RETRY_MS);
-  }
-
-  const flush = (): Promise<void> => inTurn(() => sendAll().catch(tryLater));
-
-  onClose(network.subscribe(() => void flush()));
-  onClose(() => {
-    closed = true;
-    clearTimeout(timer);
   });
-  void flush();
+  const flush = (): Promise<void> => loaded.then(sendAll);
 
   return {
     store,

@@ -66,6 +66,20 @@ it('gives the text back when the phone cannot store the message', async () => {
   expect([draft().text, queued()]).toEqual(['Keep me', []]);
 });
 
+it('leaves a sent text on storage at every moment, even while the outbox is loading', async () => {
+  const { account, drafts } = start();
+  const { data, multiRemove } = account.storage;
+  const afterRemovals = [];
+  account.storage.multiRemove = async (keys) => {
+    await multiRemove(keys);
+    afterRemovals.push([...data.values()].join());
+  };
+  drafts.change('chat', { text: 'Keep me' });
+  await drafts.send(chat);
+  await account.saved.close();
+  expect(afterRemovals).toEqual([expect.stringContaining('Keep me')]);
+});
+
 it('gives a cancelled upload’s caption back, and removes its file', async () => {
   const { drafts, files, queued, draft } = start();
   await drafts.attach(chat, 'file', picked(10));

@@ -11,7 +11,7 @@ import { RefusalError } from '@/api-client/refusal-error';
 import type { PickedFile } from '@/platform/chat-parts';
 import type { Outbox } from '../outbox/outbox';
 import type { Account } from '../session/account';
-import { readAll } from '../storage/read-all';
+import { loadKept } from '../storage/load-kept';
 
 const PREFIX = 'draft/';
 /** In characters, each of which may count twice towards the rules' 255. */
@@ -59,22 +59,28 @@ function problemWith(file: PickedFile, others: Attachment[], to: Destination): F
 }
 
 export function startDrafts(
-  { saved: { kept }, platform, log }: Pick<Account, 'saved' | 'platform' | 'log'>,
+  account: Pick<Account, 'saved' | 'platform' | 'log' | 'onClose'>,
   outbox: Pick<Outbox, 'send' | 'store' | 'mayDiscard' | 'discard'>,
   newId: () => string,
 ): Drafts {
+  const { platform, log } = account;
+  const { kept } = account.saved;
   const store = createStore<Record<string, Draft | undefined>>(() => ({}));
   const draftOf = (id: string): Draft => store.getState()[id] ?? EMPTY_DRAFT;
 
-  void readAll<Draft>(kept, PREFIX, log).then((saved) =>
+  void loadKept<Draft>(account, PREFIX, (saved) =>
     store.setState((typedMeanwhile) => ({ ...saved, ...typedMeanwhile })),
   );
 
-  function change(id: string, changes: Partial<Draft>): void {
-    const draft = { ...draftOf(id), ...changes };
-    store.setState({ [id]: draft });
+  function save(id: string): void {
+    const draft = draftOf(id);
     const saved = hasContent(draft) ? kept.write(PREFIX + id, draft) : kept.remove(PREFIX + id);
     saved.catch(log.failure('saving a draft'));
+  }
+
+  function change(id: string, changes: Partial<Draft>): void {
+    store.setState({ [id]: { ...draftOf(id), ...changes } });
+    save(id);
   }
 
   function detach(id: string, fileId: string): void {
@@ -120,13 +126,14 @@ export function startDrafts(
       const draft = draftOf(conversationId);
       if (!hasContent(draft) || excessOf(draft) > 0) return;
       const text = draft.text.trim();
-      // Storage takes the two changes in this order, so a crash between them loses nothing.
       const stored = outbox.send({ ...draft, id: newId(), kind, conversationId, text });
-      change(conversationId, EMPTY_DRAFT);
+      // Storage keeps the draft until it has the message, so a crash loses nothing.
+      store.setState({ [conversationId]: EMPTY_DRAFT });
       await stored.catch((error: unknown) => {
         change(conversationId, { ...draft, text: draft.text + draftOf(conversationId).text });
         throw error;
       });
+      save(conversationId);
     },
   };
 }

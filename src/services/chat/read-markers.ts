@@ -1,13 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Message } from '@schemas/message';
 import type { TeamChat } from '@schemas/team-chat';
 import { reasonOf } from '@/api-client/refusal-error';
-import { createSerial } from '@/utils/serial';
-import type { ListState } from '../live/live-list';
+import { keepSending } from '../live/keep-sending';
 import type { Account } from '../session/account';
 
 const UNREPORTED = 'read-markers';
-const RETRY_MS = 15_000;
 
 /** By chat: how far the user has read on this phone. */
 type Seen = Record<string, number>;
@@ -23,45 +20,16 @@ export function unreadIn(chat: TeamChat, userId: string, seen: Seen): number {
   return (seen[chat.id] ?? 0) >= chat.lastMessageAt ? 0 : (chat.unread[userId] ?? 0);
 }
 
-type Loaded = Pick<ListState<Message>, 'items' | 'hasMore'>;
-
-function reachesBackTo({ items, hasMore }: Loaded, at: number): boolean {
-  return !hasMore || (items.at(-1)?.sentAt ?? 0) <= at;
-}
-
-/** Whether the first unread message lies before the loaded ones. */
-export function unreadStartsEarlier(
-  latest: Loaded,
-  userId: string,
-  { since, count }: { since: number; count: number },
-): boolean {
-  // The marker needs a loaded message before it.
-  const incoming = latest.items.slice(0, -1).filter(({ authorId }) => authorId !== userId);
-  return !reachesBackTo(latest, since) && count > incoming.length;
-}
-
-/** The oldest message of others in a span of time, if the loaded ones reach back to its start. */
-export function firstUnread(
-  loaded: Loaded,
-  userId: string,
-  { since, until }: { since: number; until: number },
-): string | null {
-  if (!reachesBackTo(loaded, since)) return null;
-  const unread = loaded.items.filter(
-    ({ authorId, sentAt }) => authorId !== userId && sentAt > since && sentAt <= until,
-  );
-  return unread.at(-1)?.id ?? null;
+function ignoreLostChat(error: unknown): void {
+  if (reasonOf(error) !== 'forbidden') throw error;
 }
 
 export function startReadMarkers(
   account: Pick<Account, 'saved' | 'network' | 'perform' | 'log' | 'onClose'>,
 ): ReadMarkers {
-  const { saved, network, log } = account;
+  const { saved, log } = account;
   const seen = createStore<Seen>(() => ({}));
   const unreported = new Map<string, number>();
-  const inTurn = createSerial();
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let closed = false;
 
   function save(): void {
     saved.kept.write(UNREPORTED, [...unreported]).catch(log.failure('saving read markers'));
@@ -74,33 +42,28 @@ export function startReadMarkers(
     return true;
   }
 
-  async function reportEach(): Promise<void> {
-    clearTimeout(timer);
+  const reportEach = keepSending(account, 'reporting read markers', async (maySend) => {
+    const errors: unknown[] = [];
     for (const [chatId, upTo] of [...unreported]) {
-      if (closed || !network.getState().online) return;
-      const settled = await account.perform('chat.markRead', { chatId, upTo }).then(
-        () => true,
-        (error: unknown) => reasonOf(error) === 'forbidden',
-      );
-      if (!settled) return void (timer = setTimeout(() => void report(), RETRY_MS));
-      if (unreported.get(chatId) === upTo) unreported.delete(chatId);
-      save();
+      if (!maySend()) return;
+      try {
+        await account.perform('chat.markRead', { chatId, upTo }).catch(ignoreLostChat);
+        if (unreported.get(chatId) === upTo) unreported.delete(chatId);
+        save();
+      } catch (error) {
+        errors.push(error);
+      }
     }
-  }
-  const report = (): Promise<void> => inTurn(reportEach);
-
-  inTurn(async () => {
-    const markers = await saved.kept.read<[string, number][]>(UNREPORTED);
-    for (const marker of markers ?? []) note(...marker);
-    await reportEach();
-  }).catch(log.failure('reading read markers'));
-
-  const unsubscribe = network.subscribe(() => void report());
-  account.onClose(() => {
-    closed = true;
-    clearTimeout(timer);
-    unsubscribe();
+    if (errors.length > 0) throw errors[0];
   });
+
+  const loaded = saved.kept.read<[string, number][]>(UNREPORTED).then((markers) => {
+    for (const marker of markers ?? []) note(...marker);
+    // A chat that was read meanwhile has been saved over them.
+    if (unreported.size > 0) save();
+  }, log.failure('reading read markers'));
+  const report = (): Promise<void> => loaded.then(reportEach);
+  void report();
 
   return {
     seen,

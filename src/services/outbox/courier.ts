@@ -46,15 +46,16 @@ export function createCourier(
 
     async upload({ id: messageId, kind, conversationId }, file, watch) {
       if (!media) throw new RefusalError({ reason: 'no-media-store' });
-      const uri = await unsentFiles.locate(file);
-      if (!uri) throw new RefusalError({ reason: 'file-gone' });
       const request = { kind, conversationId, fileId: file.id, sizeBytes: file.sizeBytes };
       try {
+        const uri = await unsentFiles.locate(file);
+        if (!uri) throw new RefusalError({ reason: 'file-gone' });
         const grant = await account.perform('chat.grantUpload', request);
         return (await media.upload({ ...file, uri }, { messageId, grant, ...watch })).url;
       } catch (error) {
-        // A message may have arrived without the phone hearing of it, and its files get no grant.
-        const sent = reasonOf(error) === 'forbidden' ? await arrived(messageId) : null;
+        // Both befall the files of a message that has arrived, which a restart may have forgotten.
+        const mayBeSent = ['forbidden', 'file-gone'].includes(reasonOf(error));
+        const sent = mayBeSent ? await arrived(messageId) : null;
         const url = sent?.attachments.find(({ id }) => id === file.id)?.url;
         if (!url) throw error;
         return url;

@@ -102,6 +102,18 @@ describe('a message', () => {
     expect(arrived).toEqual(['a', 'b']);
   });
 
+  it.each(['getAllKeys', 'getItem'])('goes out although %s failed at start', async (method) => {
+    const { account, outbox } = start(testAccount({ online: false }));
+    const { storage } = account;
+    await outbox.send(newMessage('a'));
+    await storage.setItem('offhook/kept/outbox/0', 'damaged');
+    vi.spyOn(storage, method).mockRejectedValueOnce(new Error('database is locked'));
+
+    const { arrived } = start(testAccount({ storage }));
+    await wait(60);
+    expect([arrived, vi.getTimerCount()]).toEqual([['a'], 0]);
+  });
+
   it('takes the caches’ room on a full phone, and is refused unsent when that is not enough', async () => {
     const { account, courier, outbox, states, setOnline } = start(testAccount({ online: false }));
     account.storage.capacity = 300;

@@ -22,10 +22,11 @@ export interface Outbox extends Pick<Queue, 'store'>, Pick<Uploads, 'progress'> 
 
 /** Sends messages in order per conversation, each exactly once, across disconnects and restarts. */
 export function startOutbox(
-  { saved, network, log, onClose }: Pick<Account, 'saved' | 'network' | 'log' | 'onClose'>,
+  account: Pick<Account, 'saved' | 'network' | 'log' | 'onClose'>,
   courier: Courier,
 ): Outbox {
-  const queue = openQueue(saved.kept, log);
+  const { network, log, onClose } = account;
+  const queue = openQueue(account, advance);
   const lanes = createLanes(advance);
   const uploads = createUploads({ queue, courier, log }, advance);
   const deliveries = createDeliveries({ queue, courier, log }, arrived);
@@ -81,7 +82,6 @@ export function startOutbox(
     unsubscribe();
     lanes.clearAll();
   });
-  void queue.loaded.then(advance);
 
   return {
     store: queue.store,

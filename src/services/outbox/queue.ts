@@ -2,9 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SendState } from '@schemas/message';
 import type { NewMessage } from '@/api-client/messages';
 import { RefusalError } from '@/api-client/refusal-error';
-import type { DiagnosticLog } from '../diagnostics/diagnostic-log';
-import { readAll } from '../storage/read-all';
-import type { Shelf } from '../storage/saved-data';
+import type { Account } from '../session/account';
+import { loadKept } from '../storage/load-kept';
 
 const PREFIX = 'outbox/';
 
@@ -33,15 +32,24 @@ export interface Queue {
   remove(id: string): void;
 }
 
-export function openQueue(kept: Shelf, log: DiagnosticLog): Queue {
+/** `onRead` follows each reading of stored items, which storage may give late. */
+export function openQueue(
+  account: Pick<Account, 'saved' | 'log' | 'onClose'>,
+  onRead: () => void,
+): Queue {
+  const { log } = account;
+  const { kept } = account.saved;
   const store = createStore<{ items: OutboxItem[] }>(() => ({ items: [] }));
   const items = (): OutboxItem[] => store.getState().items;
   const find = (id: string): OutboxItem | undefined => items().find((item) => item.id === id);
   const storing = new Set<string>();
   let ready = false;
 
-  const loaded = readAll<OutboxItem>(kept, PREFIX, log).then((saved) => {
-    store.setState({ items: Object.values(saved).sort((a, b) => a.queuedAt - b.queuedAt) });
+  const loaded = loadKept<OutboxItem>(account, PREFIX, (byId) => {
+    const unknown = Object.values(byId).filter(({ id }) => !find(id));
+    store.setState({ items: [...unknown, ...items()].sort((a, b) => a.queuedAt - b.queuedAt) });
+    onRead();
+  }).then(() => {
     ready = true;
   });
 

@@ -10,10 +10,10 @@ export function encode(data: unknown): string {
   return JSON.stringify({ v: PHONE_FORMAT, data } satisfies Envelope);
 }
 
-/** A later format version is migrated here. */
+/** A later format version is migrated here. Text that it cannot read is a `SyntaxError`. */
 export function decode<Value>(text: string | null): Value | null {
   if (text === null) return null;
   const { v, data } = JSON.parse(text) as Envelope;
-  if (v !== PHONE_FORMAT) throw new Error(`Stored format ${v} is newer than this app`);
+  if (v !== PHONE_FORMAT) throw new SyntaxError(`Stored format ${v} is newer than this app`);
   return data as Value;
 }
