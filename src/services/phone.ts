@@ -4,6 +4,7 @@ import { reconnect } from '@/api-client/backend';
 import { createI18n } from '@/lib/i18n';
 import type { Platform } from '@/platform';
 import type { NetworkState } from '@/platform/network';
+import { createPushToken, type PushToken } from './device/push-token';
 import { createDiagnosticLog, type DiagnosticLog } from './diagnostics/diagnostic-log';
 import { createPermissionService, type PermissionService } from './permissions/permission-service';
 import { createSettings, type Settings } from './settings/settings';
@@ -15,6 +16,7 @@ export interface Phone {
   settings: Settings;
   i18n: i18n;
   permissions: PermissionService;
+  pushToken: PushToken;
   /** Changes only when the network really does. `path` is empty until the first report. */
   network: StoreApi<NetworkState>;
 }
@@ -45,6 +47,7 @@ export function createPhone(platform: Platform): Phone {
     settings,
     i18n,
     permissions: createPermissionService(platform, log),
+    pushToken: createPushToken(platform.push),
     network: followNetwork(platform, log),
   };
 }

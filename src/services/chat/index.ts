@@ -1,6 +1,5 @@
 import type { TeamChat } from '@schemas/team-chat';
 import { newId } from '@/api-client/documents';
-import type { Platform } from '@/platform';
 import type { Directory } from '../directory/directory';
 import type { LiveList } from '../live/live-list';
 import { startNotices, type Notices } from '../notifications/notices';
@@ -46,13 +45,4 @@ export function startChat(account: Account, directory: Directory): Chat {
       await Promise.all([outbox.flush(), markers.report()]);
     },
   };
-}
-
-/** Removes every file and notification that chats left on the phone. */
-export async function wipeChatFiles({
-  unsentFiles,
-  media,
-  notifications,
-}: Platform): Promise<void> {
-  await Promise.all([unsentFiles.clear(), media?.clear(), notifications.dismissAll()]);
 }

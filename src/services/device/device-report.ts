@@ -1,11 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LineStatus } from '@schemas/sip-account';
 import { removeDevice, saveDevice } from '@/api-client/devices';
+import { keepSending } from '../live/keep-sending';
 import type { Account } from '../session/account';
+
+const LAST_TOKEN = 'push-token';
 
 export interface DeviceReport {
   store: StoreApi<{ pushToken: string | null }>;
-  /** Asks the push gateway for a token again. */
+  /** Asks the push gateway for a token again. It never rejects. */
   registerPush(): Promise<void>;
 }
 
@@ -14,49 +17,50 @@ export function startDeviceReport(
   account: Account,
   line: Pick<StoreApi<LineStatus>, 'getState' | 'subscribe'>,
 ): DeviceReport {
-  const { backend, companyId, userId, deviceId, platform, settings, network, log } = account;
+  const { backend, companyId, userId, deviceId, saved, settings, network } = account;
   const store = createStore<{ pushToken: string | null }>(() => ({ pushToken: null }));
   let reported = '';
-  let closed = false;
-  // Until the gateway answers, a report would take the last token away from the server.
-  let tokenKnown = !platform.push;
+  let gatewayAsked = false;
 
-  function report(): void {
+  const report = keepSending(account, 'reporting the device', async (maySend) => {
+    const id = await deviceId;
+    // While the gateway fails, its last token may well still reach the phone.
+    const pushToken = store.getState().pushToken ?? (await saved.cache.read<string>(LAST_TOKEN));
     const { registrationState, lastError } = line.getState();
     const settled = registrationState === 'registered' || lastError !== null;
-    if (closed || !tokenKnown || !settled || !network.getState().online) return;
     const device = {
+      id,
       companyId,
       userId,
-      pushToken: store.getState().pushToken,
+      pushToken,
       language: settings.store.getState().language,
       // Each retry of a failing line would otherwise cost two writes.
       registrationState: lastError ? ('failed' as const) : registrationState,
       lastError,
     };
-    if (JSON.stringify(device) === reported) return;
+    if (!settled || !maySend() || JSON.stringify(device) === reported) return;
+    await saveDevice(backend, device);
     reported = JSON.stringify(device);
-    deviceId
-      .then((id) => saveDevice(backend, { id, ...device }))
-      .catch(log.failure('reporting the device'));
+  });
+
+  function reportChange(): void {
+    if (gatewayAsked) void report();
   }
 
-  async function registerPush(): Promise<void> {
-    const pushToken = await platform.push?.register().catch(log.failure('registering push'));
-    if (pushToken) store.setState({ pushToken });
-    tokenKnown ||= !!pushToken || network.getState().online;
-    report();
-  }
+  const registerPush = keepSending(account, 'registering push', async () => {
+    try {
+      const pushToken = await account.pushToken.obtain();
+      store.setState({ pushToken });
+      void saved.cache.write(LAST_TOKEN, pushToken);
+    } finally {
+      gatewayAsked = true;
+      reportChange();
+    }
+  });
 
-  account.onClose(line.subscribe(report));
-  account.onClose(settings.store.subscribe(report));
-  account.onClose(
-    network.subscribe(({ online }) => {
-      if (online) void registerPush();
-    }),
-  );
+  account.onClose(line.subscribe(reportChange));
+  account.onClose(settings.store.subscribe(reportChange));
   account.onClose(async () => {
-    closed = true;
     if (network.getState().online) await removeDevice(backend, await deviceId);
   });
   void registerPush();

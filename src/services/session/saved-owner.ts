@@ -10,7 +10,7 @@ export type Owner =
   | { state: 'open'; userId: string; user: User }
   /** The session has ended, and their unsent items wait for a new sign-in. */
   | { state: 'locked'; userId: string }
-  /** A wipe has begun. If the app dies halfway, the next start finishes it. */
+  /** A wipe has begun. If it fails or the app dies halfway, the next start finishes it. */
   | { state: 'wiping'; userId: null };
 
 export async function readOwner(storage: KeyValueStorage): Promise<Owner | null> {

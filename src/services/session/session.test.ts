@@ -9,7 +9,6 @@ vi.mock('@/api-client/documents', () => ({ newId: () => 'id' }));
 vi.mock('@/api-client/auth', () => ({ onSessionLost: () => {} }));
 vi.mock('@/api-client/users', () => ({ fetchStanding: vi.fn(), watchUser: () => () => {} }));
 vi.mock('./admit', () => ({ admit: async (_backend, login) => ({ id: login }) }));
-vi.mock('../chat', () => ({ wipeChatFiles: async () => {} }));
 vi.mock('../workspace', () => ({ startWorkspace: (account) => ({ account, sync: () => {} }) }));
 
 const UNSENT = 'offhook/kept/unsent';
@@ -29,6 +28,9 @@ async function start() {
     sipEngine: { stop: done(), forget: done(), snapshot: async () => ({ journal: [{ id: 'c' }] }) },
     systemCalls: { setBackgroundService: done() },
     push: { unregister: done() },
+    media: { clear: done() },
+    unsentFiles: { clear: done() },
+    notifications: { dismissAll: done() },
     notify: done(),
   };
   const phone = createPhone(platform);
@@ -92,6 +94,57 @@ describe('the session', () => {
     expect(again.state()).toEqual({ phase: 'signed-out', notice: 'expired' });
     await again.session.signIn(next, 'password');
     expect(storage.data.has(UNSENT)).toBe(kept);
+  });
+
+  it('takes downloads and shown messages off the phone at a reset, but not unsent files', async () => {
+    const app = await startAsAnna();
+    fetchStanding.mockResolvedValue('expired');
+    await app.session.sync();
+    expect(app.media.clear).toHaveBeenCalled();
+    expect(app.notifications.dismissAll).toHaveBeenCalledBefore(app.notify);
+    expect(app.unsentFiles.clear).not.toHaveBeenCalled();
+  });
+
+  it('announces a reset although a part of it fails, and finishes it at the next start', async () => {
+    const app = await startAsAnna();
+    await app.state().workspace.account.saved.cache.write('list', 'a copy');
+    vi.spyOn(storage, 'multiRemove').mockRejectedValueOnce(new Error('busy'));
+    app.secrets.remove.mockRejectedValueOnce(new Error('busy'));
+    fetchStanding.mockResolvedValueOnce('expired').mockRejectedValue(new Error('offline'));
+    await app.session.sync();
+    expect(app.notify).toHaveBeenCalled();
+
+    const again = await start();
+    expect(again.secrets.remove).toHaveBeenCalled();
+    expect([...storage.data.keys()].join()).not.toContain('cache');
+  });
+
+  it.each([
+    ['secrets', 'remove'],
+    ['unsentFiles', 'clear'],
+    ['sipEngine', 'forget'],
+  ])('wipes again at the next start if %s.%s failed', async (part, method) => {
+    const app = await startAsAnna();
+    app[part][method].mockRejectedValueOnce(new Error('busy'));
+    await app.session.signOut();
+    expect(storage.data.has(UNSENT)).toBe(false);
+
+    expect((await start())[part][method]).toHaveBeenCalled();
+    expect([...storage.data.keys()]).toEqual([]);
+  });
+
+  it('lets nobody in who would get the last person’s calls', async () => {
+    const app = await start();
+    app.sipEngine.forget.mockRejectedValueOnce(new Error('busy'));
+    await expect(app.session.signIn('boris', 'password')).rejects.toThrow();
+    expect(app.backend.auth.signOut).toHaveBeenCalled();
+  });
+
+  it('says that the phone is too full to sign in, and keeps no session', async () => {
+    const app = await start();
+    storage.capacity = 0;
+    await expect(app.session.signIn('anna', 'password')).rejects.toThrow('storage-full');
+    expect(app.backend.auth.signOut).toHaveBeenCalled();
   });
 
   it('finishes a wipe that was cut short, without opening the account', async () => {

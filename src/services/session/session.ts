@@ -9,8 +9,9 @@ import { startWorkspace, type Workspace } from '../workspace';
 import { openAccount } from './account';
 import { admit } from './admit';
 import { followMe } from './follow-me';
-import { readOwner, saveOwner } from './saved-owner';
-import { clearForNewcomer, lock, revokePush, wipe } from './wipe';
+import { moveIn } from './move-in';
+import { readOwner } from './saved-owner';
+import { lock, revokePush, shutOut, wipe } from './wipe';
 
 /** Why the app signed out by itself. */
 export type SignOutNotice = 'disabled' | 'erased' | 'expired';
@@ -22,7 +23,7 @@ type SessionState =
 
 export interface Session {
   store: StoreApi<SessionState>;
-  /** Rejects with a `RefusalError`, having stored nothing. */
+  /** If it rejects, nothing of this person is stored. */
   signIn(login: string, password: string): Promise<void>;
   signOut(): Promise<void>;
   /** The task with no screen: checks that the account still stands, and sends what is waiting. */
@@ -83,6 +84,8 @@ export function startSession(phone: Phone): Session {
     if (owner?.state === 'locked') holder = { userId: owner.userId };
     restored = true;
     showSignIn(holder && 'expired');
+    // The lock may have been cut short.
+    if (holder) await shutOut(phone);
   }
 
   // An iPhone's storage cannot be read before its first unlock, so a failure is tried again.
@@ -110,12 +113,8 @@ export function startSession(phone: Phone): Session {
     signIn: (login, password) =>
       inTurn(async () => {
         if (store.getState().phase === 'signed-in') return;
-        const owner = await readOwner(storage);
         const user = await admit(backend, login, password);
-        if (owner?.userId !== user.id) await clearForNewcomer(phone);
-        await saveOwner(storage, { state: 'open', userId: user.id, user });
-        // A wipe took the stored settings along, and the ones in use should outlast a restart.
-        await settings.change({}).catch(log.failure('saving the settings'));
+        await moveIn(phone, user);
         open(user);
       }),
     signOut: () => inTurn(() => leave(null)),
