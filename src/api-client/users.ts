@@ -1,4 +1,4 @@
-import { doc, limit, query, waitForPendingWrites, where } from 'firebase/firestore';
+import { doc, limit, query, where } from 'firebase/firestore';
 import type { Standing, User } from '@schemas/user';
 import { toAuthRefusal } from './auth';
 import type { Backend } from './backend';
@@ -7,12 +7,6 @@ import { collectionOf, fetchOne, watchAll, watchOne, type Observer } from './doc
 
 export function fetchUser(backend: Backend, userId: string): Promise<User | null> {
   return fetchOne(doc(collectionOf(backend, 'users'), userId));
-}
-
-/** Listeners share one consistent stream, so a read from the server brings them all up to date. */
-export async function catchUpListeners(backend: Backend, userId: string): Promise<void> {
-  await fetchUser(backend, userId);
-  await waitForPendingWrites(backend.db);
 }
 
 export function watchUser(

@@ -1,4 +1,4 @@
-import { catchUpListeners } from '@/api-client/users';
+import { catchUpListeners } from '@/api-client/catch-up';
 import { within } from '@/utils/within';
 import { startAudio, type Audio } from './audio';
 import { startCalling, type Calling } from './calling';
@@ -28,6 +28,7 @@ export function startWorkspace(account: Account): Workspace {
   const directory = startDirectory(account);
   const calling = startCalling(account, directory);
   const chat = startChat(account, directory);
+  const device = startDeviceReport(account, calling.line.store);
   return {
     account,
     directory,
@@ -35,16 +36,18 @@ export function startWorkspace(account: Account): Workspace {
     audio: startAudio(account),
     chat,
     inbox: startInbox(account, chat),
-    device: startDeviceReport(account, calling.line.store),
+    device,
     unsentCount: () => calling.unsentCount() + chat.unsentCount(),
     async sync() {
       await Promise.all([
         calling.sync().catch(account.log.failure('syncing calls')),
         chat.sync().catch(account.log.failure('syncing messages')),
+        // A push service may replace a token at any time.
+        device.registerPush(),
       ]);
       // Android stops timers after the task, and Firestore needs them to deliver anything.
       if (!account.network.getState().online) return;
-      const listened = catchUpListeners(account.backend, account.userId);
+      const listened = catchUpListeners(account.backend);
       await within(CATCH_UP_MS, listened).catch(account.log.failure('catching up'));
     },
   };

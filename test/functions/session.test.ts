@@ -1,5 +1,7 @@
-import { beforeAll, describe, expect, it } from 'vitest';
-import { fetchStanding } from '@/api-client/users';
+import { disableNetwork } from 'firebase/firestore';
+import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { catchUpListeners } from '@/api-client/catch-up';
+import { fetchStanding, watchUser } from '@/api-client/users';
 import { admit } from '@/services/session/admit';
 import { clientOf, newClient } from '../support/client';
 import { newCompany, testServer } from '../support/company';
@@ -56,6 +58,18 @@ describe('signing in', () => {
       expect(backend.auth.currentUser).toBeNull();
     }
   });
+});
+
+it('brings listeners up to date for the task with no screen, though Firestore had given up', async () => {
+  const { anna } = company.employees;
+  const [{ backend }, next] = [await clientOf(anna), vi.fn()];
+  onTestFinished(watchUser(backend, anna.id, { next, error: next }));
+  await expect.poll(() => next).toHaveBeenCalled();
+  await disableNetwork(backend.db);
+  await userDoc(anna).update({ displayName: 'Renamed' });
+
+  await catchUpListeners(backend);
+  await expect.poll(() => next.mock.lastCall).toMatchObject([{ displayName: 'Renamed' }]);
 });
 
 it('tells a reset password from a deactivation and an erasure, also with no sign-in', async () => {
