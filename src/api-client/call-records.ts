@@ -23,3 +23,18 @@ export function watchOwnCalls(
   );
   return watchAll(calls, observer);
 }
+
+/** Every employee's calls with a customer, newest first. */
+export function watchCustomerCalls(
+  backend: Backend,
+  customer: { companyId: string; id: string },
+  count: number,
+  observer: Observer<CallRecord[]>,
+): () => void {
+  const linked = [
+    where('companyId', '==', customer.companyId),
+    where('customerId', '==', customer.id),
+  ];
+  const records = collectionOf(backend, 'callRecords');
+  return watchAll(query(records, ...linked, orderBy('startedAt', 'desc'), limit(count)), observer);
+}

@@ -1,6 +1,6 @@
 import { beforeAll, expect, it } from 'vitest';
 import { customerQueryTokens } from '@schemas/customer-search';
-import { watchCustomerCalls } from '@/api-client/customer-calls';
+import { watchCustomerCalls } from '@/api-client/call-records';
 import {
   fetchCustomerByPhoneKey,
   watchCustomerOf,
