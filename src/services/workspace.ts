@@ -29,6 +29,18 @@ export function startWorkspace(account: Account): Workspace {
   const calling = startCalling(account, directory);
   const chat = startChat(account, directory);
   const device = startDeviceReport(account, calling.line.store);
+
+  async function sendAndListen(): Promise<void> {
+    const { backend, network, log } = account;
+    await Promise.all([
+      calling.sync().catch(log.failure('syncing calls')),
+      chat.sync().catch(log.failure('syncing messages')),
+    ]);
+    // Android stops timers after the task, and Firestore needs them to deliver anything.
+    if (!network.getState().online) return;
+    await within(CATCH_UP_MS, catchUpListeners(backend)).catch(log.failure('catching up'));
+  }
+
   return {
     account,
     directory,
@@ -39,16 +51,8 @@ export function startWorkspace(account: Account): Workspace {
     device,
     unsentCount: () => calling.unsentCount() + chat.unsentCount(),
     async sync() {
-      await Promise.all([
-        calling.sync().catch(account.log.failure('syncing calls')),
-        chat.sync().catch(account.log.failure('syncing messages')),
-        // A push service may replace a token at any time.
-        device.registerPush(),
-      ]);
-      // Android stops timers after the task, and Firestore needs them to deliver anything.
-      if (!account.network.getState().online) return;
-      const listened = catchUpListeners(account.backend);
-      await within(CATCH_UP_MS, listened).catch(account.log.failure('catching up'));
+      // A push service may replace a token at any time.
+      await Promise.all([sendAndListen(), device.registerPush()]);
     },
   };
 }
