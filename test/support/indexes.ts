@@ -14,10 +14,11 @@ function identity({ collectionGroup, fields }) {
 }
 
 /** The composite indexes that the queries run so far would need in production. */
-async function neededIndexes() {
+export async function neededIndexes() {
   const project = `projects/${DEMO_PROJECT.projectId}`;
   const usage = `${project}:indexUsage?database=${project}/databases/(default)`;
   const response = await fetch(`${urlOf(testPorts().firestore)}/emulator/v1/${usage}`);
+  if (!response.ok) throw new Error(`The emulator does not tell index usage: ${response.status}`);
   const { reports = [] } = await response.json();
   return reports
     .map(({ index }) => ({
