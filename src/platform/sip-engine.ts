@@ -16,7 +16,7 @@ export interface LineSchedule {
   probeTimeoutMs: number;
   /** Replaces the back-off after a refused password, since a PBX bans repeated failures. */
   refusedRetryMs: number;
-  /** An incoming call that nobody answers stops ringing by then. */
+  /** An incoming call that nobody answers stops ringing this long after its push or INVITE. */
   ringTimeoutMs: number;
   /** How long a call known by push waits for its INVITE. */
   inviteTimeoutMs: number;
@@ -140,7 +140,7 @@ export interface SipEngine {
   dial(callId: string, number: string): Promise<void>;
   /** Ends the call in progress, if any. Given before the INVITE, the answer is kept for it. */
   answer(callId: string): Promise<void>;
-  /** Declines, cancels or ends. The late INVITE of a declined call is declined too. */
+  /** Declines, cancels or ends. A late or repeated INVITE of a declined call is declined too. */
   hangUp(callId: string): Promise<void>;
   setHeld(callId: string, held: boolean): Promise<void>;
   setMuted(callId: string, muted: boolean): Promise<void>;

@@ -44,7 +44,7 @@ export class IncomingCalls {
     const call = calls.find(callId) ?? this.admit(unusedId, number, 'offered');
     if (!call || call.session) return 'turned-away';
     call.change({ phase: 'offered' });
-    this.giveUpAfter(call, line.schedule.ringTimeoutMs);
+    this.giveUpAfter(call, call.view.startedAt + line.schedule.ringTimeoutMs - Date.now());
     this.control.attach(call, session);
     return null;
   }

@@ -64,7 +64,7 @@ export class LiveCalls {
   /** Also serves a call that is over before it could ring. */
   record(view: EngineCall, reason: EndReason): void {
     const call = endedAs(view, reason);
-    this.past.set(view.id, view.phase === 'expected' ? reason : null);
+    this.past.set(view.id, view.phase === 'expected' || reason === 'declined' ? reason : null);
     this.journal = [...this.journal, call];
     this.save();
     this.emit({ type: 'ended', call });

@@ -84,6 +84,22 @@ test('a changed account reaches the engine, but not in the middle of a call', as
   expect(passwords()).toEqual(['first', 'second']);
 });
 
+test('the account reaches the engine although the end of a call overtakes the snapshot', async () => {
+  const model = modelEngine({ lagging: true });
+  model.shade.dial('call', '102');
+  const { passwords } = await start({ model });
+  async function moveOn(...queues) {
+    for (const queue of queues) model.queues[queue].splice(0).forEach((task) => task());
+    await pass();
+  }
+  while (model.given('snapshot').length === 0) await moveOn('commands', 'replies');
+  await moveOn('commands');
+  model.end('call', 'hung-up');
+  await moveOn('events', 'replies');
+  while (model.queues.commands.length > 0) await moveOn('commands', 'replies');
+  expect(passwords()).toEqual(['first']);
+});
+
 test('an account that the administrator removed stops the line and leaves no secret', async () => {
   const { line, model, me, fetchAccount, vault } = await start();
   fetchAccount.mockResolvedValue(null);

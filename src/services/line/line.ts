@@ -54,14 +54,16 @@ export function startLine(parts: LineParts): Line {
     show({ registrationState: 'failed', lastError });
 
   async function deliver(account: SipAccount | null): Promise<void> {
+    // Set first, since the end of a call may overtake the snapshot that still has it.
+    const again = (afterCall = () => deliver(account));
     await pause.restore();
     const { line, calls } = await engine.snapshot();
     if (closed) return;
     // The engine may have been running long before this JavaScript started.
     if (!heardEngine) follow(line);
     // Another account means another connection, which would cut the call off.
-    afterCall = calls.some((call) => call.phase !== 'expected') ? () => deliver(account) : null;
-    if (afterCall) return;
+    if (calls.some((call) => call.phase !== 'expected')) return;
+    if (afterCall === again) afterCall = null;
     await (account ? engine.start(account, schedule) : engine.stop());
     if (!account) showFault('not-configured');
   }

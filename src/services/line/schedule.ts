@@ -10,7 +10,8 @@ export const LINE_SCHEDULE: LineSchedule = {
   probeAfterMs: 45 * SECOND,
   probeTimeoutMs: 4 * SECOND,
   refusedRetryMs: 30 * 60 * SECOND,
-  ringTimeoutMs: 90 * SECOND,
+  // At 60 s, Telecom and CallKit end a ring as if the user had declined it.
+  ringTimeoutMs: 55 * SECOND,
   inviteTimeoutMs: 20 * SECOND,
   mediaTimeoutMs: 30 * SECOND,
 };

@@ -75,6 +75,28 @@ export const NETWORK_CASES: LabCase[] = [
     },
   },
   {
+    title: 'a call dialled over a dead connection goes out over a new one',
+    async run(harness) {
+      const { phone, farEnd } = await pair(harness, { probeTimeoutMs: 1000 });
+      await harness.pbx.silenceConnection();
+      await phone.talkTo(farEnd);
+      await hearEachOther(harness, farEnd);
+    },
+  },
+  {
+    title: 'a call declined over a dead connection does not ring again on the new one',
+    async run(harness) {
+      const { phone, farEnd } = await pair(harness);
+      const id = await phone.rungBy(farEnd);
+      await harness.pbx.silenceConnection();
+      phone.hangUp(id);
+      await roam(harness, phone);
+      await until('the PBX to hear the refusal', () => harness.pbx.logged('reply 603')[0]);
+      await phone.ended(id, 'declined');
+      assert.deepEqual([phone.liveCalls, [...phone.logged.keys()]], [[], [id]]);
+    },
+  },
+  {
     title: 'a hold asked for over a dead connection takes effect once the line is back',
     async run(harness) {
       const { phone, farEnd, id } = await conversation(harness, { probeTimeoutMs: 1000 });

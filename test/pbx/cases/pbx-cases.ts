@@ -61,6 +61,22 @@ export const PBX_CASES: LabCase[] = [
     },
   },
   {
+    title: 'the time that a call may ring counts from its push',
+    async run(harness) {
+      const ringTimeoutMs = 500;
+      const phone = new Phone(harness, { ringTimeoutMs });
+      const farEnd = await harness.farEnd();
+      const id = await announcedCall(harness, farEnd);
+      phone.push('incoming', id, farEnd.number);
+      const { startedAt } = await phone.call({ id, phase: 'expected' });
+      await until('that time to pass', () => Date.now() > startedAt + ringTimeoutMs);
+      phone.start();
+      await until('the INVITE', () => phone.history(id).some(({ phase }) => phase === 'offered'));
+      assert.deepEqual((await harness.engine.snapshot()).calls, []);
+      await phone.ended(id, 'no-answer');
+    },
+  },
+  {
     title: 'a push that comes after the notice of its end rings nothing',
     async run({ engine }) {
       await engine.withdrawCall('over', 'remote-hung-up');

@@ -97,7 +97,7 @@ export const REDIAL_CASES: LabCase[] = [
       const ringing = await ringColleague(harness);
       harness.lab.network.changePhoneAddress();
       ringing.callee.answer(ringing.firstId);
-      await until('the answer to pass the PBX', () => harness.pbx.logged('accepted offer')[0]);
+      await until('the answer to pass the PBX', () => harness.pbx.logged('reply 200')[0]);
       ringing.caller.changeNetwork();
       await talkOnce(harness, ringing);
       await assertNotices(harness, ringing.firstId, WENT_ON_ELSEWHERE);

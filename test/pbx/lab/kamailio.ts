@@ -18,7 +18,7 @@ const EXTRA_LOGS = `event_route[core:pre-routing] {
   if (is_method("REGISTER")) xnotice("expiry of $fU: $expires(max)\\n");
 }
 reply_route {
-  if ($rs == 200 && $rm == "INVITE") xnotice("accepted offer $cs\\n");
+  if ($rm == "INVITE") xnotice("reply $rs\\n");
 }
 `;
 
