@@ -149,14 +149,20 @@ describe('the iOS project', () => {
     expect(modes).toContain('<string>voip</string>');
   });
 
-  it.each(['NSMicrophoneUsageDescription', 'NSContactsUsageDescription'])(
-    'words %s in both languages',
-    async (key) => {
-      expect(await readPlist()).toContain(`<key>${key}</key><string>Offhook `);
-      expect(await read('ios/Offhook/Supporting/ru.lproj/InfoPlist.strings')).toMatch(
-        new RegExp(`${key}.*[а-я]`),
-      );
-    },
+  it.each([
+    'NSMicrophoneUsageDescription',
+    'NSContactsUsageDescription',
+    'NSLocalNetworkUsageDescription',
+  ])('words %s in both languages', async (key) => {
+    expect(await readPlist()).toContain(`<key>${key}</key><string>Offhook `);
+    expect(await read('ios/Offhook/Supporting/ru.lproj/InfoPlist.strings')).toMatch(
+      new RegExp(`${key}.*[а-я]`),
+    );
+  });
+
+  it.each(['NSCameraUsageDescription', 'NSLocationWhenInUseUsageDescription'])(
+    'has %s, which the App Store demands for an API that liblinphone links to',
+    async (key) => expect(await readPlist()).toContain(`<key>${key}</key><string>Offhook `),
   );
 
   it('keeps the session out of backups', async () => {
