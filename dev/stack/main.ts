@@ -1,25 +1,17 @@
-// `npm run dev`
+// `npm run dev`. It runs on `node --import tsx`, because the `tsx` command kills a script that is
+// busy when Ctrl-C comes, which would leave the emulators running.
 import { rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { seed } from '../seed';
-import { FIRST_PORT, portsFrom, urlOf } from './addresses';
+import { urlOf, type Ports } from './addresses';
 import { STATE_ROOT } from './context';
 import { describeStack } from './describe';
+import { requirePorts, requirePrograms } from './prerequisites';
 import { startStack } from './start-stack';
 
 const STACK_FILE = path.join(STATE_ROOT, 'stack.json');
 
-async function main(): Promise<void> {
-  const ports = portsFrom(Number(process.env.OFFHOOK_PORT ?? FIRST_PORT));
-  let stop = (): Promise<void> => Promise.resolve();
-  let stopping: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signal, () => void (stopping ??= stop().then(() => process.exit())));
-  }
-
-  console.log('Starting Offhook. The first start takes a few minutes.');
-  rmSync(STACK_FILE, { force: true });
-  stop = await startStack(ports, 'live');
+async function seedAndAnnounce(ports: Ports): Promise<void> {
   const stack = describeStack(ports, await seed(ports));
   writeFileSync(STACK_FILE, JSON.stringify(stack, null, 2));
   process.on('exit', () => rmSync(STACK_FILE, { force: true }));
@@ -34,7 +26,24 @@ async function main(): Promise<void> {
 Logs are in dev/.state/. Ctrl-C stops everything.`);
 }
 
-main().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exit(1);
-});
+async function main(): Promise<void> {
+  requirePrograms();
+  const ports = await requirePorts(process.env.OFFHOOK_PORT);
+  const interrupted = new Promise((resolve) => {
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, resolve);
+  });
+
+  console.log('Starting Offhook. The first start takes a few minutes.');
+  rmSync(STACK_FILE, { force: true });
+  const { ready, stop } = startStack(ports, 'live');
+  const served = ready.then(() => seedAndAnnounce(ports)).then(() => interrupted);
+  await Promise.race([served, interrupted]).finally(stop);
+}
+
+main().then(
+  () => process.exit(),
+  (error: unknown) => {
+    console.error(error instanceof Error ? error.message : error);
+    process.exit(1);
+  },
+);

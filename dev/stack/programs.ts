@@ -1,12 +1,8 @@
-import { spawn, spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { appendFileSync } from 'node:fs';
 import path from 'node:path';
 import { STATE_ROOT, type StackContext } from './context';
-
-export function requireProgram(command: string, args: string[], advice: string): void {
-  if (spawnSync(command, args, { stdio: 'ignore' }).status !== 0) throw new Error(advice);
-}
 
 interface Program {
   name: string;
@@ -30,9 +26,10 @@ export function runProgram(context: StackContext, program: Program): Promise<voi
   });
   const exited = once(child, 'exit');
   let running = true;
+  let interrupted = false;
   const interrupt = (): void => {
-    if (running && child.pid) process.kill(-child.pid, 'SIGINT');
-    running = false;
+    if (running && !interrupted && child.pid) process.kill(-child.pid, 'SIGINT');
+    interrupted = true;
   };
   child.on('exit', () => (running = false));
   process.on('exit', interrupt);
@@ -43,16 +40,19 @@ export function runProgram(context: StackContext, program: Program): Promise<voi
 
   return new Promise((resolve, reject) => {
     let recent = '';
+    let up = false;
     const read = (chunk: Buffer): void => {
       appendFileSync(path.join(STATE_ROOT, `${name}.log`), chunk, { flag: recent ? 'a' : 'w' });
       recent = (recent + chunk.toString()).slice(-4000);
-      if (ready?.test(recent)) resolve();
+      up ||= ready?.test(recent) ?? false;
+      if (up) resolve();
     };
     child.stdout.on('data', read);
     child.stderr.on('data', read);
     exited.then(([code]) => {
       if (code === 0 && !ready) resolve();
-      else reject(new Error(`The ${name} stopped:\n${recent}`));
+      else if (!up) reject(new Error(`The ${name} stopped:\n${recent}`));
+      else if (!interrupted) console.error(`The ${name} stopped. See dev/.state/${name}.log.`);
     }, reject);
   });
 }
