@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AdminView } from '@schemas/company';
 import type { Credentials } from '@schemas/login';
-import { FormDialog, showToast, TextField, useActionForm } from '../ui';
+import { useActionForm } from '../lib/forms';
+import { FormDialog, showToast, TextField } from '../ui';
 import { CredentialsDialog } from '../ui/credentials-dialog';
 import { LoginField } from '../ui/login-field';
 

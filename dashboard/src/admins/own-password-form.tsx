@@ -4,8 +4,9 @@ import { z } from 'zod';
 import { MIN_PASSWORD_LENGTH, ownPasswordSchema } from '@schemas/login';
 import { signIn } from '@/api-client/auth';
 import { reasonOf, RefusalError } from '@/api-client/refusal-error';
-import { useCompany } from '../lib/context';
-import { Form, PasswordField, showToast, SubmitButton, useDashboard, useSchemaForm } from '../ui';
+import { useCompany, useDashboard } from '../lib/context';
+import { useSchemaForm } from '../lib/forms';
+import { Form, PasswordField, showToast, SubmitButton } from '../ui';
 
 const schema = z
   .object({ current: z.string().min(1), password: ownPasswordSchema, repeated: z.string() })

@@ -3,8 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AuditView } from '@schemas/audit';
 import { useDates } from '@/hooks/use-dates';
+import { useAnswer } from '../lib/actions';
 import { useFieldName } from '../lib/field-name';
-import { EmptyState, Loaded, Page, useAnswer } from '../ui';
+import { EmptyState, Loaded, Page } from '../ui';
 import { Pager, Table, type Column } from '../ui/table';
 
 export function AuditPage(): ReactElement {

@@ -3,7 +3,9 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChannelHealth } from '@schemas/actions/channels';
 import type { Channel } from '@schemas/conversation';
-import { Badge, Button, Card, FormDialog, showToast, useAction, useActionForm } from '../ui';
+import { useAction } from '../lib/actions';
+import { useActionForm } from '../lib/forms';
+import { Badge, Button, Card, FormDialog, showToast } from '../ui';
 import { ChannelFacts } from './channel-facts';
 
 const LOOKS = {

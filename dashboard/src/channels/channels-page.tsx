@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, CopyField, Loaded, Page, useAnswer, useDashboard } from '../ui';
+import { useAnswer } from '../lib/actions';
+import { useDashboard } from '../lib/context';
+import { Banner, CopyField, Loaded, Page } from '../ui';
 import { ChannelCard } from './channel-card';
 import { EmailDialog } from './email-dialog';
 import { EmailWebhook } from './email-webhook';

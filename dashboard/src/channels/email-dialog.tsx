@@ -1,14 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChannelOverview } from '@schemas/actions/channels';
-import {
-  FormDialog,
-  PasswordField,
-  SelectField,
-  TextAreaField,
-  TextField,
-  useActionForm,
-} from '../ui';
+import { useActionForm } from '../lib/forms';
+import { FormDialog, PasswordField, SelectField, TextAreaField, TextField } from '../ui';
 
 const BLANK = { address: '', senderName: '', host: '', security: 'tls', username: '' } as const;
 const USUAL_PORTS = { tls: '465', starttls: '587' };

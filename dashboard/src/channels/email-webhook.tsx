@@ -2,7 +2,9 @@ import { IconKey } from '@tabler/icons-react';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChannelOverview } from '@schemas/actions/channels';
-import { Banner, Button, CopyField, FormDialog, useAction, useActionForm } from '../ui';
+import { useAction } from '../lib/actions';
+import { useActionForm } from '../lib/forms';
+import { Banner, Button, CopyField, FormDialog } from '../ui';
 
 export function EmailWebhook({ url, hasSecret }: ChannelOverview['emailWebhook']): ReactElement {
   const { t } = useTranslation('channels');

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormDialog, PasswordField, showToast, useActionForm } from '../ui';
+import { useActionForm } from '../lib/forms';
+import { FormDialog, PasswordField, showToast } from '../ui';
 
 export function MaxDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('channels');

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChannelOverview } from '@schemas/actions/channels';
-import { FormDialog, TextAreaField, useActionForm } from '../ui';
+import { useActionForm } from '../lib/forms';
+import { FormDialog, TextAreaField } from '../ui';
 
 export function WebDialog({
   web,

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, FormDialog, useActionForm } from '../ui';
+import { useActionForm } from '../lib/forms';
+import { Banner, FormDialog } from '../ui';
 import { NoticeDialog } from '../ui/dialog';
 import { SuccessorField } from './employee-fields';
 import type { TaskProps } from './task';

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormDialog, showToast, useActionForm } from '../ui';
+import { useActionForm } from '../lib/forms';
+import { FormDialog, showToast } from '../ui';
 import { EmployeeFields, SuccessorField } from './employee-fields';
 import type { TaskProps } from './task';
 

@@ -1,8 +1,9 @@
 import { IconFileImport, IconPlus, IconUsers } from '@tabler/icons-react';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAnswer } from '../lib/actions';
 import { useCompany } from '../lib/context';
-import { Banner, Button, EmptyState, Loaded, Page, useAnswer } from '../ui';
+import { Banner, Button, EmptyState, Loaded, Page } from '../ui';
 import { DeletionRequests } from './deletion-requests';
 import { EmployeeTable } from './employee-table';
 import { NewEmployee } from './new-employee';

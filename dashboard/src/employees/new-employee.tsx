@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Credentials } from '@schemas/login';
-import { FormDialog, useActionForm } from '../ui';
+import { useActionForm } from '../lib/forms';
+import { FormDialog } from '../ui';
 import { CredentialsDialog } from '../ui/credentials-dialog';
 import { EmployeeFields } from './employee-fields';
 import type { TaskProps } from './task';

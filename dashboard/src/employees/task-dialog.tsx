@@ -1,7 +1,8 @@
 import { IconKey, IconTrash, IconUserCheck, IconUserOff } from '@tabler/icons-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog, FormDialog, showToast, useActionForm } from '../ui';
+import { useActionForm } from '../lib/forms';
+import { Dialog, FormDialog, showToast } from '../ui';
 import { ResetPassword } from '../ui/reset-password';
 import { Departure } from './departure';
 import { EditEmployee } from './edit-employee';

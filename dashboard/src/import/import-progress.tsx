@@ -3,8 +3,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useDashboard } from '../lib/context';
 import { mayLeave, useLeaveQuestion } from '../lib/leaving';
-import { Badge, Banner, Button, Card, useDashboard, useReasonText } from '../ui';
+import { useReasonText } from '../lib/reason-text';
+import { Badge, Banner, Button, Card } from '../ui';
 import type { ChosenFile } from './choose-file';
 import { download, loginsFile } from './downloads';
 

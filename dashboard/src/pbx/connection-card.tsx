@@ -3,17 +3,9 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MEDIA_ENCRYPTIONS } from '@schemas/pbx-settings';
 import { useCompany } from '../lib/context';
+import { useActionForm } from '../lib/forms';
 import type { Input } from '../lib/session';
-import {
-  Card,
-  Form,
-  SelectField,
-  showToast,
-  SubmitButton,
-  TextAreaField,
-  TextField,
-  useActionForm,
-} from '../ui';
+import { Card, Form, SelectField, showToast, SubmitButton, TextAreaField, TextField } from '../ui';
 
 const SIP_TLS_PORT = 5061;
 

@@ -2,17 +2,9 @@ import { IconWebhook } from '@tabler/icons-react';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PBX_SECRET_HEADER as header } from '@schemas/pbx-event';
-import { useCompany } from '../lib/context';
-import {
-  Badge,
-  Banner,
-  Button,
-  Card,
-  CopyField,
-  FormDialog,
-  useActionForm,
-  useDashboard,
-} from '../ui';
+import { useCompany, useDashboard } from '../lib/context';
+import { useActionForm } from '../lib/forms';
+import { Badge, Banner, Button, Card, CopyField, FormDialog } from '../ui';
 import { NoticeDialog } from '../ui/dialog';
 
 function Address(): ReactElement {

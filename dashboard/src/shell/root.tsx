@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { ImportPage } from '../import/import-page';
-import { CompanyContext } from '../lib/context';
-import { Loaded, useAnswer, useDashboard } from '../ui';
+import { useAnswer } from '../lib/actions';
+import { CompanyContext, useDashboard } from '../lib/context';
+import { Loaded } from '../ui';
 import { SECTIONS } from './pages';
 import { Sidebar } from './sidebar';
 import { SignIn } from './sign-in';

@@ -2,16 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { signInSchema } from '@schemas/login';
 import { signIn } from '@/api-client/auth';
-import {
-  Banner,
-  Form,
-  PasswordField,
-  SubmitButton,
-  TextField,
-  useDashboard,
-  useReasonText,
-  useSchemaForm,
-} from '../ui';
+import { useDashboard } from '../lib/context';
+import { useSchemaForm } from '../lib/forms';
+import { useReasonText } from '../lib/reason-text';
+import { Banner, Form, PasswordField, SubmitButton, TextField } from '../ui';
 import { Appearance } from './appearance';
 import { Wordmark } from './wordmark';
 

@@ -1,7 +1,3 @@
-export { useAction, useAnswer } from '../lib/actions';
-export { useDashboard } from '../lib/context';
-export { useActionForm, useSchemaForm } from '../lib/forms';
-export { useReasonText } from '../lib/reason-text';
 export { Badge } from './badge';
 export { Banner } from './banner';
 export { Button, IconButton } from './button';
