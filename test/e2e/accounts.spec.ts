@@ -8,7 +8,7 @@ import { authUserOf } from '../support/employees';
 import { documentsHolding } from '../support/stored';
 import { chooseCsv, dashboardUrl, fill, openDashboard } from './dashboard';
 import { button, expect, openTab, signIn, test } from './fixtures';
-import { expectRegistered, expectTone, OUTSIDE_TONE, outsidePhone } from './phone-lab';
+import { expectRegistered, expectTone, OUTSIDE_TONE } from './phone-lab';
 
 /** The phone asks a function that nothing has started yet. */
 const COLD_START = { timeout: 60_000 };
@@ -30,6 +30,7 @@ const appStorage = (phone: Page) =>
 test('a new account takes a call, follows its changes, and is wiped when deactivated', async ({
   company,
   newPage,
+  openOutside,
   openPhone,
 }) => {
   const dashboard = await openDashboard(await newPage(), company.admin);
@@ -51,7 +52,7 @@ test('a new account takes a call, follows its changes, and is wiped when deactiv
   const olga = await takeCredentials(dashboard);
 
   const phone = await openPhone(olga);
-  const caller = await outsidePhone(await newPage(), company.domain);
+  const caller = await openOutside();
   await expectRegistered(company, '110');
   await caller.call('110');
   await button(phone, 'Answer').click();
@@ -59,10 +60,11 @@ test('a new account takes a call, follows its changes, and is wiped when deactiv
   await button(phone, 'Hang up').click();
 
   await dashboard.getByRole('searchbox').fill('ki ol');
-  await button(dashboard, 'Refresh').click();
-  await expect(dashboard.locator('tbody tr')).toHaveText([
-    /Olga Kim.*110.*Vera Orlova.*Registered/,
-  ]);
+  await expect(async () => {
+    await button(dashboard, 'Refresh').click();
+    const row = /Olga Kim.*110.*Vera Orlova.*Registered/;
+    await expect(dashboard.locator('tbody tr')).toHaveText([row], { timeout: 5000 });
+  }).toPass();
   await button(dashboard, 'Edit: Olga Kim').click();
   await fill(dashboard, { Role: 'Supervisor', Extension: '111', 'SIP password': 'second-secret' });
   await confirm(dashboard, 'Save');

@@ -7,6 +7,7 @@ import { rateLimit } from '../../functions/src/core/rate-limit';
 import { addCustomerWithPhone, recordsOf } from '../support/calls';
 import { clientOf } from '../support/client';
 import { newCompany, testServer } from '../support/company';
+import { firstReport } from '../support/inbox';
 import { testPorts } from '../support/stack';
 
 const T0 = Date.now() - 3600_000;
@@ -79,14 +80,11 @@ test('a reported call gets one record, linked to a customer of the same company 
   expect(await rowsOf(anna, 'known/1@pbx')).toMatchObject([{ ...calls[0], customerId }]);
   expect(await rowsOf(anna, 'stranger')).toMatchObject([{ customerId: null }]);
 
-  const listed = (missedOnly) =>
-    new Promise<any[]>((next, error) => {
-      const own = { companyId: company.id, userId: anna.id, missedOnly };
-      const stop = watchOwnCalls(phone.backend, own, 30, {
-        next: (rows) => (stop(), next(rows)),
-        error,
-      });
-    }).then((rows) => rows.map((row) => row.callId));
+  async function listed(missedOnly) {
+    const own = { companyId: company.id, userId: anna.id, missedOnly };
+    const rows = await firstReport((to) => watchOwnCalls(phone.backend, own, 30, to));
+    return rows.map((row) => row.callId);
+  }
   expect(await listed(false)).toContain('stranger');
   expect(await listed(true)).toContain('known/1@pbx');
   expect(await listed(true)).not.toContain('stranger');
@@ -179,6 +177,15 @@ test('in a ring group, an answer stops the other phones and leaves them no row',
   await hook({ callId, event: 'ended' });
   expect(await rowsOf(boris, callId)).toMatchObject([{ result: 'answered' }]);
   expect([...(await rowsOf(dina, callId)), ...(await rowsOf(anna, callId))]).toEqual([]);
+});
+
+test('an answer at an extension that no employee has leaves no missed row either', async () => {
+  const hook = watchedWebhook(() => {});
+  const callId = 'desk-phone';
+  await report([seen(callId)]);
+  expect(await rowsOf(anna, callId)).toHaveLength(1);
+  await hook({ callId, event: 'answered', extension: 'elsewhere' });
+  expect(await rowsOf(anna, callId)).toEqual([]);
 });
 
 test('a call that nobody took is missed for each phone, even one that it reaches late', async () => {
