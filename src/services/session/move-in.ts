@@ -9,7 +9,10 @@ export async function moveIn(phone: Phone, user: User): Promise<void> {
   const { platform, settings, log } = phone;
   const { backend, storage } = platform;
   try {
-    if ((await readOwner(storage))?.userId !== user.id) await clearForNewcomer(phone);
+    const owner = await readOwner(storage);
+    // With no owner the last wipe was whole, so clearing is only a precaution.
+    if (!owner) await clearForNewcomer(phone).catch(log.failure('clearing the phone'));
+    else if (owner.userId !== user.id) await clearForNewcomer(phone);
     await saveOwner(storage, { state: 'open', userId: user.id, user }).catch(() => {
       throw new RefusalError({ reason: 'storage-full' });
     });

@@ -133,9 +133,12 @@ describe('the session', () => {
     expect([...storage.data.keys()]).toEqual([]);
   });
 
-  it('lets nobody in who would get the last person’s calls', async () => {
+  it('lets the first person in despite a broken engine, but nobody who would get their calls', async () => {
     const app = await start();
-    app.sipEngine.forget.mockRejectedValueOnce(new Error('busy'));
+    app.sipEngine.forget.mockRejectedValue(new Error('broken'));
+    await app.session.signIn('anna', 'password');
+    await app.session.signOut();
+    app.backend.auth.signOut.mockClear();
     await expect(app.session.signIn('boris', 'password')).rejects.toThrow();
     expect(app.backend.auth.signOut).toHaveBeenCalled();
   });

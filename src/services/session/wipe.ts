@@ -89,9 +89,6 @@ export async function wipe(phone: Phone): Promise<void> {
 export async function clearForNewcomer(phone: Phone): Promise<void> {
   const { storage, secrets, sipEngine, unsentFiles, media, notifications } = phone.platform;
   await Promise.all([
-    secrets.remove(SIP_ACCOUNT_SECRET),
-    clearJournal(sipEngine),
-    clearStorage(storage),
     revokePush(phone),
     // The app shows a newcomer none of these, so a failure need not keep them out.
     run(phone, {
@@ -99,4 +96,7 @@ export async function clearForNewcomer(phone: Phone): Promise<void> {
         Promise.all([unsentFiles.clear(), media?.clear(), notifications.dismissAll()]),
     }),
   ]);
+  await clearStorage(storage);
+  await secrets.remove(SIP_ACCOUNT_SECRET);
+  await clearJournal(sipEngine);
 }
