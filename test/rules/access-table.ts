@@ -83,6 +83,7 @@ const SERVER_ONLY = [
   'companies',
   'customerContacts',
   'deliveryQueues',
+  'deliveryRetries',
   'heldValues',
   'loginReservations',
   'messageIndex',
