@@ -5,7 +5,7 @@ import { Phone } from '../../engine-contract/phone';
 import { pair } from '../../engine-contract/steps';
 import { until } from '../../engine-contract/until';
 import type { LabCase } from '../harness';
-import { OUTSIDE_NUMBER, receive, request, respond, response, runTrunk } from '../lab/trunk';
+import { mayReceive, OUTSIDE_NUMBER, receive, request, respond, response, runTrunk } from '../lab/trunk';
 
 export const SECURITY_CASES: LabCase[] = [
   ...(['wrong-authority', 'wrong-host'] as const).map((certificate): LabCase => ({
@@ -56,7 +56,8 @@ export const SECURITY_CASES: LabCase[] = [
       const phone = await Phone.registered(harness);
       const trunkPassed = await runTrunk(harness.lab.network, [
         ...[receive('INVITE', 'RTP/SAVP'), respond('INVITE', 200)],
-        ...[receive('BYE'), respond('BYE', 200)],
+        // Before 5.4, liblinphone leaves the ACK out.
+        ...[mayReceive('ACK'), receive('BYE'), respond('BYE', 200)],
       ]);
       await phone.ended(phone.dial(OUTSIDE_NUMBER), 'not-encrypted');
       await trunkPassed();

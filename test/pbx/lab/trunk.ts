@@ -43,6 +43,10 @@ export function receive(method: string, text = method): string {
     <Reference variables="${Object.keys(kept).join()}"/>`;
 }
 
+export function mayReceive(method: string): string {
+  return `<recv request="${method}" optional="true"/>`;
+}
+
 export function respond(method: string, status: number): string {
   return send(
     `SIP/2.0 ${status} Scripted`,
