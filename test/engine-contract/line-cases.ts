@@ -81,7 +81,7 @@ export const LINE_CASES: ContractCase[] = [
   {
     title: 'an idle line finds a silently dead connection by itself, and then rings',
     async run(harness) {
-      const { phone, farEnd } = await pair(harness, { probeAfterMs: 1000, probeTimeoutMs: 1500 });
+      const { phone, farEnd } = await pair(harness, { probeAfterMs: 1000 });
       const reports = phone.eventsOf('line').length;
       await harness.pbx.silenceConnection();
       await until('the loss to be noticed', () => phone.eventsOf('line').length > reports);

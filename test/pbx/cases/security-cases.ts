@@ -5,7 +5,15 @@ import { Phone } from '../../engine-contract/phone';
 import { pair } from '../../engine-contract/steps';
 import { until } from '../../engine-contract/until';
 import type { LabCase } from '../harness';
-import { mayReceive, OUTSIDE_NUMBER, receive, request, respond, response, runTrunk } from '../lab/trunk';
+import {
+  mayReceive,
+  OUTSIDE_NUMBER,
+  receive,
+  request,
+  respond,
+  response,
+  runTrunk,
+} from '../lab/trunk';
 
 export const SECURITY_CASES: LabCase[] = [
   ...(['wrong-authority', 'wrong-host'] as const).map((certificate): LabCase => ({
