@@ -133,6 +133,17 @@ describe('the session', () => {
     expect([...storage.data.keys()]).toEqual([]);
   });
 
+  it('stays signed out although neither the wipe nor its first mark succeeded', async () => {
+    const app = await startAsAnna();
+    storage.capacity = 0;
+    app.secrets.remove.mockImplementationOnce(async () => {
+      storage.capacity = Infinity;
+      throw new Error('busy');
+    });
+    await app.session.signOut();
+    expect((await start()).state().phase).toBe('signed-out');
+  });
+
   it('lets the first person in despite a broken engine, but nobody who would get their calls', async () => {
     const app = await start();
     app.sipEngine.forget.mockRejectedValue(new Error('broken'));

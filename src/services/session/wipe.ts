@@ -73,16 +73,16 @@ export async function lock(phone: Phone, userId: string): Promise<void> {
 /** The one wipe of sign-out, deactivation and erasure. Each start repeats it until it is whole. */
 export async function wipe(phone: Phone): Promise<void> {
   const { storage, unsentFiles, sipEngine } = phone.platform;
-  await run(phone, {
-    'marking the wipe': () => saveOwner(storage, { state: 'wiping', userId: null }),
-  });
+  const mark = (): Promise<void> => saveOwner(storage, { state: 'wiping', userId: null });
+  await run(phone, { 'marking the wipe': mark });
   const disconnected = await disconnect(phone);
   const erased = await run(phone, {
     'removing unsent files': () => unsentFiles.clear(),
     'clearing the call journal': () => clearJournal(sipEngine),
   });
   await clearStorage(storage);
-  if (disconnected && erased) await storage.multiRemove([OWNER_KEY]);
+  // A full phone may have refused the first mark, and would open the account again.
+  await (disconnected && erased ? storage.multiRemove([OWNER_KEY]) : mark());
 }
 
 /** Before another person's first session. Rejects if what the last one left could reach them. */
