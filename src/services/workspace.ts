@@ -9,6 +9,7 @@ import { startInbox, type Inbox } from './inbox';
 import type { Account } from './session/account';
 
 const CATCH_UP_MS = 10_000;
+const RENEW_PUSH_MS = 20_000;
 
 /** Every service of a signed-in employee. It starts without React, for the task with no screen. */
 export interface Workspace {
@@ -52,7 +53,8 @@ export function startWorkspace(account: Account): Workspace {
     unsentCount: () => calling.unsentCount() + chat.unsentCount(),
     async sync() {
       // A push service may replace a token at any time.
-      await Promise.all([sendAndListen(), device.registerPush()]);
+      const renewed = within(RENEW_PUSH_MS, device.registerPush());
+      await Promise.all([sendAndListen(), renewed.catch(account.log.failure('renewing push'))]);
     },
   };
 }

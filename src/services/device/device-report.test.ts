@@ -22,8 +22,7 @@ function start(push, { storage, pushToken = createPushToken(push) }: any = {}) {
     settings: { store: createStore(() => ({ language: 'en' })) },
   };
   const line = createStore<any>(() => ({ registrationState: 'registered', lastError: null }));
-  startDeviceReport(account, line);
-  return account;
+  return { ...account, ...startDeviceReport(account, line) };
 }
 
 it('leaves the server its last token while the gateway fails, and asks again', async () => {
@@ -47,6 +46,21 @@ it('repeats a report that the server did not take', async () => {
   start(gateway('token'));
   await pass(600);
   expect(reportedTokens()).toEqual(['token', 'token']);
+});
+
+it('keeps the task with no screen running until the server has a new token', async () => {
+  const push = gateway('old');
+  const { registerPush } = start(push);
+  await pass();
+  const arrived = vi.fn();
+  push.register.mockResolvedValue('new');
+  saveDevice.mockImplementationOnce(() =>
+    new Promise((done) => setTimeout(done, 1000)).then(arrived),
+  );
+  const ended = vi.fn();
+  void registerPush().then(ended);
+  await pass(1);
+  expect(arrived).toHaveBeenCalledBefore(ended);
 });
 
 it('does not report the token that a slow sign-out is still revoking', async () => {

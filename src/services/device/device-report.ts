@@ -8,7 +8,7 @@ const LAST_TOKEN = 'push-token';
 
 export interface DeviceReport {
   store: StoreApi<{ pushToken: string | null }>;
-  /** Asks the push gateway for a token again. It never rejects. */
+  /** Asks the push gateway for a token again, and tells the server. It never rejects. */
   registerPush(): Promise<void>;
 }
 
@@ -23,6 +23,7 @@ export function startDeviceReport(
   let gatewayAsked = false;
 
   const report = keepSending(account, 'reporting the device', async (maySend) => {
+    if (!gatewayAsked) return;
     const id = await deviceId;
     // While the gateway fails, its last token may well still reach the phone.
     const pushToken = store.getState().pushToken ?? (await saved.cache.read<string>(LAST_TOKEN));
@@ -43,11 +44,9 @@ export function startDeviceReport(
     reported = JSON.stringify(device);
   });
 
-  function reportChange(): void {
-    if (gatewayAsked) void report();
-  }
+  const reportChange = (): void => void report();
 
-  const registerPush = keepSending(account, 'registering push', async () => {
+  const askGateway = keepSending(account, 'registering push', async () => {
     try {
       const pushToken = await account.pushToken.obtain();
       store.setState({ pushToken });
@@ -63,6 +62,6 @@ export function startDeviceReport(
   account.onClose(async () => {
     if (network.getState().online) await removeDevice(backend, await deviceId);
   });
-  void registerPush();
-  return { store, registerPush };
+  void askGateway();
+  return { store, registerPush: () => askGateway().then(report) };
 }
