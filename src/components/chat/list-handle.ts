@@ -38,6 +38,7 @@ export function createListHandle(): ListHandle {
       const list = listRef.current;
       const index = Array.from(list?.props.data ?? []).findIndex((row) => row._id === id);
       if (index >= 0) list?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+      return index >= 0;
     },
   });
 

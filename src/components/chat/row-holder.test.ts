@@ -3,10 +3,15 @@ import { expect, test } from 'vitest';
 import { createRowHolder } from './row-holder';
 
 const VIEWPORT = 700;
+/** The height of a row that has left the list. */
+const ERASED = 0;
 const sum = (values) => values.reduce((total, value) => total + value, 0);
 
-/** A virtual list that draws ten rows at a time and, like a real one, reports everything late. */
-function openList(heights: number[]) {
+/**
+ * A virtual list that draws ten rows at a time and, like a real one, reports everything late.
+ * A phone measures at once, and its scroll event tells where the list was, not where it is.
+ */
+function openList(heights: number[], onPhone = false) {
   let [offset, drawn] = [0, Math.min(10, heights.length)];
   const late = [];
   const sizes = () => ({ content: sum(heights.slice(0, drawn)), viewport: VIEWPORT });
@@ -14,8 +19,10 @@ function openList(heights: number[]) {
   const resized = () => late.push(() => holder.noteResize(sizes()));
 
   function scrollTo(wanted) {
-    offset = Math.max(0, Math.min(wanted, sizes().content - VIEWPORT));
-    late.push(() => holder.noteScroll(offset));
+    const reached = Math.max(0, Math.min(wanted, sizes().content - VIEWPORT));
+    if (reached === offset) return;
+    offset = reached;
+    late.push(() => holder.noteScroll(onPhone ? reached : offset));
   }
 
   function drawMore() {
@@ -29,19 +36,24 @@ function openList(heights: number[]) {
   const holder = createRowHolder({
     scrollTo,
     measure(id, report) {
-      if (Number(id) >= drawn) return false;
-      late.push(() => report({ start: startOf(id), height: heights[id] }));
+      if (Number(id) >= drawn || heights[id] === ERASED) return false;
+      const answer = () => report({ start: startOf(id), height: heights[id] });
+      if (onPhone) answer();
+      else late.push(answer);
       return true;
     },
-    approach() {
+    approach(id) {
+      if (heights[id] === ERASED) return false;
       scrollTo(Infinity);
       late.push(drawMore);
+      return true;
     },
   });
   resized();
 
   return {
     holder,
+    late,
     scrollTo,
     drawMore,
     offset: () => offset,
@@ -97,14 +109,48 @@ test.each([
   expect(list.topOf(31)).toBe(top);
 });
 
-test('once the user scrolls, the list is theirs, even while it still draws', () => {
-  const list = openList(rows(60));
+test.each([false, true])('a list that still draws yields to the user (phone: %s)', (onPhone) => {
+  const list = openList(rows(60), onPhone);
   list.holder.hold('31', 'middle');
   list.deliver();
   list.scrollTo(1000);
   list.drawMore();
   list.deliver();
   expect(list.offset()).toBe(1000);
+});
+
+test('a phone’s late report of an earlier scroll is not taken for the user’s', () => {
+  const list = openList(rows(10), true);
+  list.deliver();
+  list.holder.hold('7', 'top');
+  list.resize(0, 200);
+  // The layout is known before the first scroll has been reported.
+  list.late.reverse();
+  list.deliver();
+  list.resize(1, 900);
+  list.deliver();
+  expect(list.topOf(7)).toBe(48);
+});
+
+test('a scroll that Android made before it had placed the new rows is made again', () => {
+  const list = openList(rows(60), true);
+  for (let page = 1; page < 6; page++) list.drawMore();
+  list.deliver();
+  list.holder.hold('20', 'bottom');
+  // To keep the old rows in place it then adds the height of the new, and reports only the sum.
+  list.late.pop();
+  list.scrollTo(list.offset() + 2000);
+  list.deliver();
+  expect(list.topOf(20)).toBe(552);
+});
+
+test('a row that is erased while it is held gives the list back to the user', () => {
+  const list = openList(rows(60));
+  list.holder.hold('31', 'top');
+  list.deliver();
+  list.resize(31, ERASED);
+  list.deliver();
+  expect(list.holder.noteScroll(0)).toBe(true);
 });
 
 test('a row that shows from the end is not held, so the list can follow new messages', () => {

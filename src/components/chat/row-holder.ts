@@ -19,8 +19,8 @@ interface ListSizes {
 interface HeldList {
   /** Answers false if the row is not drawn, and otherwise reports its box, maybe later. */
   measure: (id: string, report: (box: RowBox) => void) => boolean;
-  /** Scrolls by estimate, so that the row gets drawn. */
-  approach: (id: string) => void;
+  /** Scrolls by estimate, so that the row gets drawn. Answers false if the list has no such row. */
+  approach: (id: string) => boolean;
   scrollTo: (offset: number) => void;
 }
 
@@ -41,6 +41,11 @@ interface Hold {
   /** Where the list was last sent, and whether it has been seen elsewhere since. */
   offset?: number;
   strayed?: boolean;
+  /**
+   * Our own scrolls that the list has yet to report. A phone reports them late, and Android makes
+   * them before it places new rows, so one can show up anywhere without being the user's.
+   */
+  unreported: number;
 }
 
 function offsetFor({ start, height }: RowBox, place: Place, viewport: number): number {
@@ -58,6 +63,8 @@ function offsetFor({ start, height }: RowBox, place: Place, viewport: number): n
 export function createRowHolder(list: HeldList): RowHolder {
   const sizes: ListSizes = { content: 0, viewport: 0 };
   let held: Hold | null = null;
+  let seenAt = 0;
+  const isAt = (offset: number): boolean => Math.abs(offset - seenAt) <= ROUNDING;
 
   function settle(hold: Hold, box: RowBox): void {
     const wanted = offsetFor(box, hold.place, sizes.viewport);
@@ -65,6 +72,7 @@ export function createRowHolder(list: HeldList): RowHolder {
     const offset = Math.max(0, Math.min(wanted, furthest));
     // Fingers, wheels and screen readers share no event. A move while the row lay still is theirs.
     const byUser = hold.strayed && offset === hold.offset;
+    if (offset !== hold.offset) hold.unreported = isAt(offset) ? 0 : hold.unreported + 1;
     Object.assign(hold, { offset, strayed: false });
     // At its end the list follows new messages instead.
     if (byUser || wanted === 0) held = null;
@@ -75,16 +83,17 @@ export function createRowHolder(list: HeldList): RowHolder {
     const hold = held;
     if (!hold || sizes.viewport === 0) return;
     if (list.measure(hold.id, (box) => hold === held && settle(hold, box))) return;
-    if (hold.strayed) held = null;
-    else {
-      hold.offset = undefined;
-      list.approach(hold.id);
+    if (!hold.strayed && list.approach(hold.id)) {
+      Object.assign(hold, { offset: undefined, unreported: hold.unreported + 1 });
+    } else if (hold.offset !== undefined) {
+      // The user has left the row behind, or it was erased.
+      held = null;
     }
   }
 
   return {
     hold(id, place) {
-      held = { id, place };
+      held = { id, place, unreported: 0 };
       align();
     },
     release() {
@@ -99,8 +108,14 @@ export function createRowHolder(list: HeldList): RowHolder {
       align();
     },
     noteScroll(offset) {
-      if (held?.offset !== undefined && Math.abs(offset - held.offset) > ROUNDING) {
-        held.strayed = true;
+      seenAt = offset;
+      if (!held) return true;
+      const ours = held.unreported > 0;
+      if (ours) held.unreported--;
+      if (held.offset === undefined) return false;
+      if (isAt(held.offset)) held.unreported = 0;
+      else {
+        held.strayed ||= !ours;
         align();
       }
       return !held;
