@@ -14,7 +14,7 @@ import type { Message } from '@schemas/message';
 import type { Backend } from './backend';
 import { collectionOf, fetchOne, toFirestoreRefusal, watchAll, type Observer } from './documents';
 
-/** The conversations of one timeline. Rules read each, so there may be at most nine. */
+/** The conversations of one timeline. */
 export interface MessageScope {
   kind: Message['kind'];
   conversationIds: string[];
@@ -39,7 +39,7 @@ function inRange(messages: Query, range: MessageRange): Query {
   return query(latest, where('sentAt', '<', Timestamp.fromMillis(range.before)));
 }
 
-/** Reports the messages nearest to the range's start first. */
+/** Of at most nine conversations. Reports the messages nearest to the range's start first. */
 export function watchMessages(
   backend: Backend,
   { kind, conversationIds }: MessageScope,
