@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { playChat, say } from '../../dev/seed/chat-script';
 import { KITCHEN_DRAWING } from '../../dev/seed/kitchen-drawing';
 import { urlOf } from '../../dev/stack/addresses';
@@ -300,7 +300,8 @@ test('the unread marker, search and replies lead beyond the latest page, and so 
   await expect(anna.bubble('Which one?')).toBeInViewport();
   await expect(oldest).toBeHidden();
   const chat = testServer().db.doc(`teamChats/${chatId}`);
-  await expect.poll(async () => (await chat.get()).get('unread')[me.id]).toBe(0);
+  const unread = async () => (await chat.get()).get('unread')[me.id];
+  await expect.poll(unread).toBe(0);
 
   await button(page, 'Search this chat').click();
   await page.getByRole('textbox', { name: 'Search this chat' }).fill('счет');
@@ -308,20 +309,37 @@ test('the unread marker, search and replies lead beyond the latest page, and so 
   await button(page, 'Older result').click();
   await expect(page.getByText('2 of 2')).toBeVisible();
   await expect(oldest).toBeInViewport();
-  await button(page, 'Done').click();
-  await button(page, 'Go to the latest message').click();
+  await button(page, 'Newer result').click();
   await expect(anna.bubble('Which one?')).toBeInViewport();
+  await expect(button(page, 'Go to the latest message')).toBeHidden();
+  await button(page, 'Done').click();
 
   await button(page, 'Boris Lebedev Update 2.').click();
   await expect(anna.bubble('Update 1.')).toBeInViewport();
   await anna.send('Found it');
   await expect(anna.bubble('Found it')).toBeInViewport();
 
-  await page.getByRole('log').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, -600);
-    await expect(oldest).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [50] });
+  async function scrollBackTo(bubble: Locator) {
+    await page.getByRole('log').hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, -600);
+      await expect(bubble).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [50] });
+  }
+  await scrollBackTo(oldest);
+
+  await test.step('news that comes with the network leaves a reader where they are', async () => {
+    await button(page, 'Back').click();
+    await page.context().setOffline(true);
+    await anna.open('Boris Lebedev');
+    // The oldest message that the phone has saved.
+    await scrollBackTo(anna.bubble('Update 10.'));
+    await say(testServer(), chatId, { from: boris, text: 'Anything else?' });
+    await page.context().setOffline(false);
+    await expect.poll(unread).toBe(0);
+    await expect(page.getByText('Unread messages')).toBeAttached();
+    await expect(anna.bubble('Update 17.')).toBeInViewport();
+  });
 });
 
 test('unsent messages outlast a password reset, and never reach another account', async ({

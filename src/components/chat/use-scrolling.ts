@@ -19,15 +19,17 @@ export function useScrolling(window: WindowView, firstUnreadId?: string | null):
   const { focus, anchor, source, hasNewer } = window;
   const newestId = window.items[0]?.id;
   const [list] = useState(createListHandle);
-  const [awayFromEnd, setAwayFromEnd] = useState(false);
+  /** The stretch of history in which the list is away from the end. Another starts at its end. */
+  const [awayIn, setAwayIn] = useState<typeof anchor>();
 
   /** The marker pulls the list while the chat opens, and never once the user has gone elsewhere. */
   const opening = useRef(true);
+  const scrolledIn = useRef<typeof anchor>(undefined);
   useEffect(() => {
-    if (!firstUnreadId || !opening.current) return;
+    if (!firstUnreadId || !opening.current || scrolledIn.current === anchor) return;
     list.hold(firstUnreadId, 'top');
     opening.current = source !== 'server';
-  }, [list, firstUnreadId, source]);
+  }, [list, firstUnreadId, source, anchor]);
 
   /** The message at which the user waits for newer ones. They read on from it. */
   const waitingAt = useRef<string>(undefined);
@@ -45,18 +47,20 @@ export function useScrolling(window: WindowView, firstUnreadId?: string | null):
 
   return {
     list,
-    awayFromEnd,
+    awayFromEnd: awayIn === anchor,
     toLatest() {
       opening.current = false;
       waitingAt.current = undefined;
       list.release();
       window.showLatest();
-      setAwayFromEnd(false);
+      setAwayIn(undefined);
       if (anchor === null) list.scrollTo(0);
     },
     onScroll({ contentOffset: { y: offset } }) {
       const byUser = list.noteScroll(offset);
-      setAwayFromEnd(offset > NEAR_END);
+      const away = offset > NEAR_END;
+      setAwayIn(away ? anchor : undefined);
+      if (byUser && (away || firstUnreadId)) scrolledIn.current = anchor;
       waitingAt.current = byUser && hasNewer && offset < AT_END ? newestId : undefined;
       if (waitingAt.current) window.loadNewer();
     },
