@@ -60,7 +60,10 @@ test('acceptance 12: today’s accepted and missed totals match the call log', a
   await expect(button(veras, /Call back/)).toHaveCount(3);
   await veras.getByRole('radio', { name: 'Missed' }).click();
   await expect(button(veras, /Call back/)).toHaveCount(2);
-  await button(veras, /Declined/).click();
+  await storeCalls(anna, [{ remoteNumber: vera.extension }]);
+  await veras.getByRole('radio', { name: 'Accepted' }).click();
+  await expect(button(veras, /^Vera Orlova, Incoming/)).toBeVisible();
+  await button(veras, /^\+74950000001, /).click();
   await outside.reaches({ state: 'ringing' });
 });
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useCustomerByNumber } from '@/hooks/use-customer-by-number';
-import { useWorkspace } from '@/hooks/use-services';
+import { useMe, useWorkspace } from '@/hooks/use-services';
 import { isColleague, isOutsider, nameOf } from '@/services/contacts/contacts';
 
 /** What a PBX puts in place of a number that it was not given. */
@@ -21,10 +21,13 @@ interface Caller {
 export function useCaller(number: string, mayBeCustomer = true): Caller {
   const { t } = useTranslation(['calls', 'common']);
   const contacts = useStore(useWorkspace().calling.contacts.store);
+  const me = useMe();
   const colleague = isColleague(contacts, number);
   const outside = isOutsider(contacts, number);
   const customer = useCustomerByNumber(outside && mayBeCustomer ? number : '');
-  const name = nameOf(contacts, number) ?? (customer?.name || null);
+  // A supervisor finds their own extension among an agent's calls.
+  const otherwise = number === me.extension ? me.displayName : customer?.name || null;
+  const name = nameOf(contacts, number) ?? otherwise;
   return {
     name,
     title: name ?? (WITHHELD.test(number) ? t('withheld') : number),

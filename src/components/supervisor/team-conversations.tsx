@@ -46,7 +46,10 @@ export function TeamConversations({ list }: { list: ListView<ClientConversation>
           <TeamConversationRow
             conversation={conversation}
             busy={takeOver.isPending && takeOver.variables.conversationId === conversation.id}
-            onTakeOver={() => takeOver.mutate({ conversationId: conversation.id })}
+            onTakeOver={() => {
+              // The next row moves up under the thumb before the server's answer is here.
+              if (!takeOver.isPending) takeOver.mutate({ conversationId: conversation.id });
+            }}
           />
         </Fragment>
       ))}

@@ -4,12 +4,14 @@ import IconUserCircle from '@tabler/icons-react-native/IconUserCircle';
 import IconUserPlus from '@tabler/icons-react-native/IconUserPlus';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { isMissed, type LoggedCall } from '@schemas/call-record';
 import { parseNumber } from '@schemas/phone-number';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/row';
 import { showToast } from '@/components/ui/toast';
+import { TOUCH } from '@/constants/tokens';
 import { useDates } from '@/hooks/use-dates';
 import { usePlaceCall } from '@/hooks/use-place-call';
 import { useCaller } from '../use-caller';
@@ -31,9 +33,10 @@ export const CallRow = memo(function CallRow({ call, callButton }: CallRowProps)
   const time = useDates().time(call.startedAt);
   const { outcome, duration } = useCallWords(call);
   const isCustomer = card !== null && 'customerId' in card;
+  const withheld = 'problem' in parseNumber(call.remoteNumber);
 
   function callBack(): void {
-    if ('problem' in parseNumber(call.remoteNumber)) showToast(t('refusals.withheld'), 'warning');
+    if (withheld) showToast(t('refusals.withheld'), 'warning');
     else placeCall(call.remoteNumber);
   }
 
@@ -47,16 +50,18 @@ export const CallRow = memo(function CallRow({ call, callButton }: CallRowProps)
       titleTone={isMissed(call) ? 'danger' : 'strong'}
       detail={`${time} · ${duration ?? outcome}`}
       leading={<CallIcon call={call} />}
-      trailing={callButton && <Icon glyph={IconPhone} size="lg" tone="primary" />}
+      trailing={callButton && !withheld && <Icon glyph={IconPhone} size="lg" tone="primary" />}
       onPress={callBack}
       action={
-        card && (
+        card ? (
           <IconButton
             icon={isCustomer ? IconUserCircle : IconUserPlus}
             tone={isCustomer ? 'primary' : 'muted'}
             label={t(isCustomer ? 'customer.cardOf' : 'customer.addNumber', { name: title })}
             onPress={() => navigation.navigate('Customer', card)}
           />
+        ) : (
+          callButton && <View style={{ width: TOUCH }} />
         )
       }
     />
