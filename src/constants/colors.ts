@@ -7,6 +7,7 @@ export const fills = {
   neutral: '#737373',
   violet: '#7c3aed',
   orange: '#c2410c',
+  pink: '#be185d',
   teal: '#0f766e',
 } as const;
 export type Fill = keyof typeof fills;

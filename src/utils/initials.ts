@@ -1,6 +1,6 @@
 import type { Fill } from '@/constants/colors';
 
-const AVATAR_FILLS: Fill[] = ['primary', 'info', 'violet', 'orange', 'teal', 'warning'];
+const AVATAR_FILLS: Fill[] = ['primary', 'info', 'violet', 'orange', 'teal', 'pink'];
 
 export function initialsOf(name: string): string {
   const letters = name.split(/\s+/).flatMap((word) => word.match(/\p{L}/u) ?? []);

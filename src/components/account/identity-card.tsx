@@ -14,7 +14,7 @@ export function IdentityCard(): ReactElement {
   return (
     <Card>
       <View style={styles.person}>
-        <Avatar name={displayName} size={72} />
+        <Avatar name={displayName} size={56} />
         <View style={styles.facts}>
           <Text variant="title" tone="strong">
             {displayName}
@@ -33,7 +33,7 @@ export function IdentityCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  person: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  person: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   facts: { flex: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.sm },
 });

@@ -97,7 +97,10 @@ export function CardList<Item>({
         </View>
       )}
       {items.length === 0 ? (
-        <ScrollView refreshControl={refresh} contentContainerStyle={styles.grow}>
+        <ScrollView
+          refreshControl={refresh}
+          contentContainerStyle={[styles.grow, { paddingBottom: clearance }]}
+        >
           <EmptyState {...empty} />
         </ScrollView>
       ) : (

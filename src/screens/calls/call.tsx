@@ -1,12 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Ended } from '@/components/calls/call/ended';
 import { InCall } from '@/components/calls/call/in-call';
 import { Incoming } from '@/components/calls/call/incoming';
 import { useWorkspace } from '@/hooks/use-services';
-import { SchemeContext } from '@/lib/theme';
+import { AlwaysDark } from '@/navigation/always-dark';
 import { isIdle, type CallState } from '@/services/call/state';
 
 function CurrentCall({ active, ringing: [first, second], ended }: CallState): ReactElement | null {
@@ -18,15 +16,13 @@ function CurrentCall({ active, ringing: [first, second], ended }: CallState): Re
 /** Dark in both themes, like the lock screen's call: a call wakes the phone, often at night. */
 export function CallScreen(): ReactElement {
   const state = useStore(useWorkspace().calling.calls.store);
-  const focused = useIsFocused();
   // The last picture stays while the screen slides away.
   const [shown, setShown] = useState(state);
   if (state !== shown && !isIdle(state)) setShown(state);
 
   return (
-    <SchemeContext value="dark">
-      {focused && <StatusBar style="light" />}
+    <AlwaysDark>
       <CurrentCall {...shown} />
-    </SchemeContext>
+    </AlwaysDark>
   );
 }

@@ -10,6 +10,7 @@ import { ErrorState } from '@/components/ui/error-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { useAttachment } from '@/hooks/use-attachment';
 import { useTheme } from '@/lib/theme';
+import { AlwaysDark } from '@/navigation/always-dark';
 import type { ScreenProps } from '@/navigation/routes';
 import { Screen } from '@/navigation/screen';
 
@@ -37,9 +38,11 @@ export function MediaViewerScreen({ route: { params } }: ScreenProps<'MediaViewe
   }
 
   return (
-    <Screen layout="fill" title={name} right={<IconButton icon={IconShare2} {...share} />}>
-      {content()}
-    </Screen>
+    <AlwaysDark>
+      <Screen layout="fill" title={name} right={<IconButton icon={IconShare2} {...share} />}>
+        {content()}
+      </Screen>
+    </AlwaysDark>
   );
 }
 

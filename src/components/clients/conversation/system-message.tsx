@@ -17,11 +17,13 @@ export function SystemMessage({ message }: { message: Message }): ReactElement |
   const { event, text, sentAt } = message;
   if (!event) return null;
   const [from, to] = [event.fromUserId, event.toUserId].map((id) => id && nameOf(id));
+  const unbrokenTime = ` · ${dates.time(sentAt)}`.replaceAll(' ', '\u00a0');
 
   return (
     <View style={styles.event}>
       <Text variant="caption" tone="muted" centered>
-        {t(`events.${event.type}`, { from, to })} · {dates.time(sentAt)}
+        {t(`events.${event.type}`, { from, to })}
+        {unbrokenTime}
       </Text>
       {text !== '' && (
         <View style={styles.note}>
