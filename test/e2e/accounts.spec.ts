@@ -7,7 +7,7 @@ import { newCompany } from '../support/company';
 import { authUserOf } from '../support/employees';
 import { documentsHolding } from '../support/stored';
 import { chooseCsv, dashboardUrl, fill, openDashboard } from './dashboard';
-import { button, expect, openTab, signIn, test } from './fixtures';
+import { appStorage, button, expect, openTab, signIn, test } from './fixtures';
 import { expectRegistered, expectTone, OUTSIDE_TONE } from './phone-lab';
 
 /** The phone asks a function that nothing has started yet. */
@@ -22,10 +22,6 @@ async function takeCredentials(page: Page) {
   await confirm(page, 'Done');
   return credentials;
 }
-
-/** Everything that the app keeps, secrets included. The rest of the storage is the handset's. */
-const appStorage = (phone: Page) =>
-  phone.evaluate(() => Object.entries(localStorage).filter(([key]) => !key.startsWith('handset:')));
 
 test('a new account takes a call, follows its changes, and is wiped when deactivated', async ({
   company,

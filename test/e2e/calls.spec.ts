@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { act } from '../support/actions';
 import { recordsOf } from '../support/calls';
-import { button, cutOffServer, expect, signIn, test } from './fixtures';
+import { button, cutOffServer, expect, press, signIn, test } from './fixtures';
 import { expectTone, giveTone, OUTSIDE_TONE, pbxOf } from './phone-lab';
 
 const [ANNA_TONE, BORIS_TONE] = [300, 900];
@@ -9,7 +9,6 @@ const STRANGER = '+79035550199';
 const OLEG = { name: 'Oleg Zakharchenko', numbers: ['8 (495) 555-01-17'] };
 const OLEG_CALLS_FROM = '+74955550117';
 
-const press = (page: Page, name: string | RegExp) => button(page, name).click();
 const see = (page: Page, text: string) =>
   expect(page.getByText(text, { exact: true }).filter({ visible: true }).first()).toBeVisible();
 const lineIsUp = (page: Page) =>

@@ -3,6 +3,7 @@ import {
   expect,
   type BrowserContextOptions,
   type Frame,
+  type Locator,
   type Page,
 } from '@playwright/test';
 import { ALL_GRANTED } from '../../dev/browser/all-granted';
@@ -28,7 +29,14 @@ export async function signIn(page: Page | Frame, { login, password }: Credential
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 
+export const press = (within: Pick<Locator, 'getByRole'>, name: string | RegExp) =>
+  within.getByRole('button', { name, exact: true }).click();
+
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
+/** Everything that the app keeps, secrets included. The rest of the storage is the handset's. */
+export const appStorage = (app: Page | Frame) =>
+  app.evaluate(() => Object.entries(localStorage).filter(([key]) => !key.startsWith('handset:')));
 
 /** The app's own page still loads and the PBX still answers, but nothing else does. */
 export function cutOffServer(page: Page) {

@@ -1,8 +1,5 @@
 import { testServer } from '../support/company';
-import { button, cutOffServer, expect, signIn, test } from './fixtures';
-
-const storedKeys = (page) =>
-  page.evaluate(() => Object.keys(localStorage).filter((key) => !key.startsWith('handset:')));
+import { appStorage, button, cutOffServer, expect, signIn, test } from './fixtures';
 
 test('acceptance 1: a wrong password shows "Invalid credentials" and stores nothing', async ({
   company,
@@ -12,7 +9,7 @@ test('acceptance 1: a wrong password shows "Invalid credentials" and stores noth
   await expect(page.getByText('Ask your administrator')).toBeVisible();
   await signIn(page, { ...company.employees.anna, password: 'not-the-password' });
   await expect(page.getByText('Invalid credentials')).toBeVisible();
-  expect(await storedKeys(page)).toEqual([]);
+  expect(await appStorage(page)).toEqual([]);
 });
 
 test('sign-in names a disabled account, an administrator and a lost connection', async ({
@@ -29,7 +26,7 @@ test('sign-in names a disabled account, an administrator and a lost connection',
   await page.context().setOffline(true);
   await signIn(page, anna);
   await expect(page.getByText('No connection')).toBeVisible();
-  expect(await storedKeys(page)).toEqual([]);
+  expect(await appStorage(page)).toEqual([]);
 });
 
 test('a skipped permission leaves a banner until it is granted', async ({ company, openPhone }) => {
@@ -90,5 +87,5 @@ test('the session outlasts a restart with no server, and sign-out leaves nothing
   await button(page, 'Выйти').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Выйти' }).click();
   await expect(page.getByText('Обратитесь к администратору')).toBeVisible();
-  expect(await storedKeys(page)).toEqual([]);
+  expect(await appStorage(page)).toEqual([]);
 });

@@ -9,7 +9,7 @@ import { openDashboard } from './dashboard';
 import { button, cutOffServer, expect, openTab, signIn, test } from './fixtures';
 import { conversationRows, shown } from './inbox-pages';
 
-const documents = readSample(1, 'firestore');
+let documents: ReturnType<typeof readSample>;
 const accountOf = (name: string) => {
   const [path, { login }] = Object.entries(documents).find(
     ([path, { login }]) => /^(users|admins)\//.test(path) && login.startsWith(`${name}@`),
@@ -18,6 +18,7 @@ const accountOf = (name: string) => {
 };
 
 test.beforeAll(async () => {
+  documents = readSample(1, 'firestore');
   const { db, auth } = testServer();
   const batch = db.batch();
   for (const [path, data] of Object.entries(documents)) batch.set(db.doc(path), data);

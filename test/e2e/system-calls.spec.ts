@@ -2,23 +2,16 @@
 import { localPushSender } from '../../dev/push/push-sender';
 import { functionsUrl, urlOf } from '../../dev/stack/addresses';
 import { clientOf } from '../support/client';
-import { testServer } from '../support/company';
 import { testPorts } from '../support/stack';
-import { test as base, expect, signIn } from './fixtures';
+import { test as base, appStorage, expect, press, signIn } from './fixtures';
 import { expectRegistered, expectTone, heardTone, OUTSIDE_TONE, pbxOf } from './phone-lab';
-import { ANNAS_TONE, LAPTOP, openWorld, press } from './world';
+import { ANNAS_TONE, LAPTOP, openWorld, pushTokenOf } from './world';
 
 const test = base.extend<{ world: Awaited<ReturnType<typeof openWorld>> }>({
   world: async ({ newPage, company }, use) => use(await openWorld(await newPage(LAPTOP), company)),
 });
 
 /** Waits until the server knows how to push to the employee's phone. */
-async function pushTokenOf({ id }) {
-  const devices = testServer().db.collection('devices').where('userId', '==', id);
-  const read = async () => (await devices.get()).docs[0]?.get('pushToken');
-  await expect.poll(read).toBeTruthy();
-  return read();
-}
 
 test('acceptance 2: a killed app on a locked phone rings full screen, and answering connects the audio', async ({
   world,
@@ -162,8 +155,6 @@ test('with no screen mounted, the line follows a new SIP account, a PBX restart 
   openOutside,
 }) => {
   const { app, shade, flip } = world;
-  const stored = () =>
-    app.evaluate(() => Object.keys(localStorage).filter((key) => !key.startsWith('handset:')));
   await flip('Swipe off');
   await flip('Shade');
   await expect(app.locator('#root')).toHaveText('');
@@ -184,12 +175,12 @@ test('with no screen mounted, the line follows a new SIP account, a PBX restart 
   await press(shade, 'Answer');
   await Promise.all([expectTone(app, OUTSIDE_TONE), expectTone(outside.page, ANNAS_TONE)]);
 
-  expect(await stored()).not.toEqual([]);
+  expect(await appStorage(app)).not.toEqual([]);
   await administer('employee.deactivate', { userId, successorId: null });
   await expectRegistered(company);
   await outside.reaches({ state: 'idle' });
   await expect(shade).toContainText('No notifications');
-  await expect.poll(stored).toEqual([]);
+  await expect.poll(() => appStorage(app)).toEqual([]);
 
   await flip('Swipe off');
   await expect(app.getByText('Account disabled')).toBeVisible();

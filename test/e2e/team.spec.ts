@@ -8,8 +8,8 @@ import { clientOf } from '../support/client';
 import { testServer } from '../support/company';
 import { testPorts } from '../support/stack';
 import { chatSteps, recordVideo, refuseFirestore } from './chat-steps';
-import { button, expect, openTab, signIn, test } from './fixtures';
-import { LAPTOP, openWorld, press } from './world';
+import { button, expect, openTab, press, signIn, test } from './fixtures';
+import { LAPTOP, openWorld, pushTokenOf } from './world';
 
 const MB = 1024 * 1024;
 const photo = {
@@ -244,8 +244,7 @@ test('a notification opens its chat in a killed app, and a video gives way to a 
   const chatId = await playChat(testServer(), { members: [anna, boris] });
   const { app, page, shade, outside, flip } = await openWorld(await newPage(LAPTOP), company);
   const { name, buffer: content } = await recordVideo(page);
-  const devices = testServer().db.collection('devices').where('userId', '==', anna.id);
-  await expect.poll(async () => (await devices.get()).docs[0]?.get('pushToken')).toBeTruthy();
+  await pushTokenOf(anna);
 
   await flip('Kill app');
   await say(testServer(), chatId, {

@@ -1,7 +1,8 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { urlOf } from '../../dev/stack/addresses';
+import { testServer } from '../support/company';
 import { testPorts } from '../support/stack';
-import { expect } from './fixtures';
+import { expect, press } from './fixtures';
 import { expectTone, OUTSIDE_TONE } from './phone-lab';
 
 export const LAPTOP = { viewport: { width: 1440, height: 800 } };
@@ -9,8 +10,13 @@ export const LAPTOP = { viewport: { width: 1440, height: 800 } };
 /** The pitch that Anna's phone sends on the dev page. */
 export const ANNAS_TONE = 400;
 
-export const press = (within: Pick<Locator, 'getByRole'>, name: string | RegExp) =>
-  within.getByRole('button', { name, exact: true }).click();
+/** Waits until a push can reach an employee's phone. */
+export async function pushTokenOf({ id }) {
+  const devices = testServer().db.collection('devices').where('userId', '==', id);
+  const read = async () => (await devices.get()).docs[0]?.get('pushToken');
+  await expect.poll(read).toBeTruthy();
+  return read();
+}
 
 /** Signs an employee in with one click, and gives the parts of their handset. */
 export async function pickUp(page: Page, name: string) {

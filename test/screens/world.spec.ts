@@ -1,5 +1,6 @@
+import { press } from '../e2e/fixtures';
 import { expectTone } from '../e2e/phone-lab';
-import { ANNAS_TONE, LAPTOP, openWorld, pickUp, press } from '../e2e/world';
+import { ANNAS_TONE, LAPTOP, openWorld, pickUp } from '../e2e/world';
 import { expect, test } from './fixtures';
 
 test('the dev page', async ({ newPage, company, locale }) => {
