@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { createTapFilter, type Tap } from '@/lib/double-tap';
+import { createTapFilter } from '@/lib/double-tap';
 
 /** What a press reports. A key press may come without `nativeEvent`. */
 interface Press {
   timeStamp: number;
-  nativeEvent?: { pageX: number; pageY: number };
+  nativeEvent?: { pageX: number; pageY: number; pointerType?: string };
 }
 
 const newControl = createTapFilter();
@@ -12,8 +12,8 @@ const newControl = createTapFilter();
 /** An `onPress` that ignores the second half of a double tap whose first half put it on screen. */
 export function useTap(onTap: () => void): (press: Press) => void {
   const [isMeant] = useState(newControl);
-  return ({ timeStamp, nativeEvent }) => {
-    const tap: Tap = { at: timeStamp, x: nativeEvent?.pageX ?? NaN, y: nativeEvent?.pageY ?? NaN };
-    if (isMeant(tap)) onTap();
+  return ({ timeStamp: at, nativeEvent }) => {
+    const { pageX: x = NaN, pageY: y = NaN, pointerType } = nativeEvent ?? {};
+    if (isMeant({ at, x, y, by: pointerType === 'mouse' ? 'mouse' : 'thumb' })) onTap();
   };
 }

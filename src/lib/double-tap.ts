@@ -1,16 +1,17 @@
 const DOUBLE_TAP_MS = 350;
-/** How far a thumb drifts between the two halves. */
-const DRIFT = 20;
+/** How far apart the two halves can land. */
+const DRIFT = { thumb: 20, mouse: 2 };
 
 export interface Tap {
   at: number;
   x: number;
   y: number;
+  by: keyof typeof DRIFT;
 }
 
 function isDouble(first: Tap, second: Tap): boolean {
   const drift = Math.hypot(second.x - first.x, second.y - first.y);
-  return second.at - first.at < DOUBLE_TAP_MS && drift < DRIFT;
+  return Math.abs(second.at - first.at) < DOUBLE_TAP_MS && drift < DRIFT[second.by];
 }
 
 /**

@@ -23,8 +23,8 @@ async function doubleTap(first: Locator, appearing: Locator) {
     element.dispatchEvent(Object.defineProperty(click, 'timeStamp', { value: timeStamp }));
   };
   const place = { clientX: x + width / 2, clientY: y + height / 2 };
-  await first.evaluate(tap, { ...place, timeStamp: 1 });
-  await appearing.evaluate(tap, { ...place, timeStamp: 150 });
+  await first.evaluate(tap, { ...place, timeStamp: 1e9 });
+  await appearing.evaluate(tap, { ...place, timeStamp: 1e9 + 150 });
 }
 
 async function dial(page: Page, number: string) {
