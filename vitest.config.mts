@@ -8,7 +8,7 @@ const onEmulators = {
   testTimeout: 90_000,
   sequence: { groupOrder: 1 },
   hookTimeout: 90_000,
-  expect: { poll: { timeout: 30_000 } },
+  expect: { requireAssertions: true, poll: { timeout: 30_000 } },
 };
 
 export default defineConfig({
@@ -23,6 +23,7 @@ export default defineConfig({
           include: ['{src,schemas,functions,dashboard,widget,modules,dev}/**/*.test.ts'],
           setupFiles: 'test/support/seed-properties.ts',
           testTimeout: 30_000,
+          expect: { requireAssertions: true },
         },
       },
       {

@@ -6,7 +6,7 @@ import type { Device, Preferences } from './device';
 import type { Message } from './message';
 import type { SipSecret } from './sip-account';
 import type { TeamChat } from './team-chat';
-import type { User } from './user';
+import type { DeletionRequest, User } from './user';
 
 /** The collections that more than one part of Offhook knows, with the model of each. */
 export interface Collections {
@@ -15,6 +15,7 @@ export interface Collections {
   clientConversations: ClientConversation;
   companies: Company;
   customers: Customer;
+  deletionRequests: DeletionRequest;
   devices: Device;
   messages: Message;
   preferences: Preferences;

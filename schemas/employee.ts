@@ -45,8 +45,9 @@ export type EmployeeDetails = z.output<typeof employeeSchema>;
 /** A row of the dashboard's table. */
 export interface EmployeeView extends Omit<
   User,
-  'companyId' | 'suspended' | 'validSince' | 'lineRevision'
+  'companyId' | 'suspended' | 'validSince' | 'lineRevision' | 'deletionRequestedAt'
 > {
+  deletionRequestedAt: number | null;
   sipUser: string | null;
   /** The latest report from any of the employee's phones. */
   line: Pick<Device, 'registrationState' | 'lastError' | 'reportedAt'> | null;

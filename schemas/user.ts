@@ -18,7 +18,15 @@ export interface User {
   validSince: number;
   /** Rises when the SIP account or the PBX settings change, so a running app fetches them again. */
   lineRevision: number;
+  /** Set only by release 1.0.0. It counts as a `DeletionRequest` until it is decided. */
   deletionRequestedAt: number | null;
+}
+
+/** `deletionRequests/{userId}`. Apart from the user, since colleagues must not learn of it. */
+export interface DeletionRequest {
+  id: string;
+  companyId: string;
+  at: number;
 }
 
 /** What the server says of an account. Only `disabled` and `erased` wipe the phone. */

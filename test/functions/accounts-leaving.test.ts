@@ -80,16 +80,31 @@ it("takes a person's customers from their former supervisor, and leaves their ph
 });
 
 describe('erasure', () => {
-  it('can be asked for and declined', async () => {
+  it.each([
+    ['asked for', (phone) => phone.perform('session.requestDeletion')],
+    [
+      'asked for in release 1.0.0',
+      (_phone, user) => user.update({ deletionRequestedAt: new Date() }),
+    ],
+  ])('that was %s can be declined', async (_how, ask) => {
     const { administer, anna, phone } = await annaAtWork();
     const asking = async () =>
       (await administer('employee.list')).flatMap(({ id, deletionRequestedAt }) =>
         deletionRequestedAt ? id : [],
       );
-    await phone.perform('session.requestDeletion');
+    await ask(phone, testServer().db.doc(`users/${anna.id}`));
     expect(await asking()).toEqual([anna.id]);
+    expect(await phone.perform('session.deletionRequested')).toBe(true);
     await administer('employee.declineDeletion', { userId: anna.id });
     expect(await asking()).toEqual([]);
+    expect(await phone.perform('session.deletionRequested')).toBe(false);
+  });
+
+  it('is asked for without a change in what colleagues read', async () => {
+    const { anna } = (await newCompany()).employees;
+    const before = await stored('users', anna.id);
+    await act(anna, 'session.requestDeletion', {});
+    expect(await stored('users', anna.id)).toEqual(before);
   });
 
   it('frees the login, extension and SIP user for a new account, which deactivation does not', async () => {

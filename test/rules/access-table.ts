@@ -82,6 +82,7 @@ const SERVER_ONLY = [
   'closedUploads',
   'companies',
   'customerContacts',
+  'deletionRequests',
   'deliveryQueues',
   'deliveryRetries',
   'heldValues',

@@ -1,6 +1,7 @@
 import { createDashboardI18n } from '../../dashboard/src/lib/i18n';
 import { NORTHLINE } from '../../dev/seed/plans';
 import { chooseCsv, dashboardUrl, fill, openDashboard } from '../e2e/dashboard';
+import { act } from '../support/actions';
 import { newCompany, testServer } from '../support/company';
 import { button, capture, expect, test } from './fixtures';
 
@@ -21,7 +22,7 @@ async function busyCompany() {
   const { db } = testServer();
   const { anna, boris, dina, egor, vera } = company.employees;
   await db.doc(`users/${egor.id}`).update({ active: false });
-  await db.doc(`users/${dina.id}`).update({ deletionRequestedAt: new Date() });
+  await act(dina, 'session.requestDeletion', {});
   for (const { id: userId, companyId } of [anna, boris, dina, vera]) {
     const lastError = userId === boris.id ? 'password-refused' : null;
     const registrationState = lastError ? 'failed' : 'registered';

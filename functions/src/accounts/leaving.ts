@@ -61,7 +61,7 @@ export function eraseEmployee(
     const secret = one(await tx.get(collection(db, 'sipAccounts').doc(userId)));
     const moved = await handOverTeam(scope, user, successorId);
     holdValues(db, tx, user, {}, { ...user, sipUser: secret?.username });
-    for (const name of ['users', 'sipAccounts', 'preferences'] as const) {
+    for (const name of ['users', 'sipAccounts', 'preferences', 'deletionRequests'] as const) {
       tx.delete(collection(db, name).doc(userId));
     }
     audit(db, tx, admin, 'employee.erased', { subjectId: userId });
@@ -71,7 +71,10 @@ export function eraseEmployee(
 
 export function declineDeletion({ db }: Server, admin: Admin, { userId }: Subject): Promise<void> {
   return inCompany(db, admin, async (scope) => {
-    if ((await requireInCompany(scope, 'users', userId)).deletionRequestedAt === null) return;
+    const { deletionRequestedAt } = await requireInCompany(scope, 'users', userId);
+    const request = await scope.tx.get(collection(db, 'deletionRequests').doc(userId));
+    if (!request.exists && deletionRequestedAt === null) return;
+    scope.tx.delete(request.ref);
     scope.tx.update(collection(db, 'users').doc(userId), { deletionRequestedAt: null });
     audit(db, scope.tx, admin, 'employee.deletionDeclined', { subjectId: userId });
   });

@@ -34,11 +34,13 @@ export async function listAdmins({ db }: Directory, { companyId }: Admin): Promi
 }
 
 export async function listEmployees({ db }: Directory, admin: Admin): Promise<EmployeeView[]> {
-  const [users, secrets, devices] = await Promise.all([
+  const [users, secrets, devices, requests] = await Promise.all([
     allOf(db, 'users', admin.companyId),
     allOf(db, 'sipAccounts', admin.companyId),
     allOf(db, 'devices', admin.companyId),
+    allOf(db, 'deletionRequests', admin.companyId),
   ]);
+  const requestedAt = new Map(requests.map(({ id, at }) => [id, at]));
   const sipUsers = new Map(secrets.map(({ id, username }) => [id, username]));
   const lines = new Map<string, EmployeeView['line']>();
   for (const { userId, registrationState, lastError, reportedAt } of devices) {
@@ -47,6 +49,7 @@ export async function listEmployees({ db }: Directory, admin: Admin): Promise<Em
   }
   return users.map(({ companyId, suspended, validSince, lineRevision, ...shown }) => ({
     ...shown,
+    deletionRequestedAt: shown.deletionRequestedAt ?? requestedAt.get(shown.id) ?? null,
     sipUser: sipUsers.get(shown.id) ?? null,
     line: lines.get(shown.id) ?? null,
   }));

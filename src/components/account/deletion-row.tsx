@@ -1,4 +1,5 @@
 import IconTrash from '@tabler/icons-react-native/IconTrash';
+import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/badge';
@@ -6,15 +7,19 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { useAction } from '@/hooks/use-action';
-import { useMe } from '@/hooks/use-services';
+import { useWorkspace } from '@/hooks/use-services';
 
 export function DeletionRow(): ReactElement {
   const { t } = useTranslation('account');
-  const { deletionRequestedAt } = useMe();
+  const { perform } = useWorkspace().account;
+  const { data: requested } = useQuery({
+    queryKey: ['deletion-requested'],
+    queryFn: () => perform('session.deletionRequested', {}),
+  });
   const [asking, setAsking] = useState(false);
   const request = useAction('session.requestDeletion', { onSuccess: () => setAsking(false) });
 
-  if (deletionRequestedAt !== null) {
+  if (requested || request.isSuccess) {
     return (
       <Row
         wrap
