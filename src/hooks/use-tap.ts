@@ -4,7 +4,7 @@ import { createTapFilter } from '@/lib/double-tap';
 /** What a press reports. A key press may come without `nativeEvent`. */
 interface Press {
   timeStamp: number;
-  nativeEvent?: { pageX: number; pageY: number; pointerType?: string };
+  nativeEvent?: { pageX: number; pageY: number; detail?: number };
 }
 
 const newControl = createTapFilter();
@@ -13,7 +13,7 @@ const newControl = createTapFilter();
 export function useTap(onTap: () => void): (press: Press) => void {
   const [isMeant] = useState(newControl);
   return ({ timeStamp: at, nativeEvent }) => {
-    const { pageX: x = NaN, pageY: y = NaN, pointerType } = nativeEvent ?? {};
-    if (isMeant({ at, x, y, by: pointerType === 'mouse' ? 'mouse' : 'thumb' })) onTap();
+    const { pageX: x = NaN, pageY: y = NaN, detail: count } = nativeEvent ?? {};
+    if (isMeant({ at, x, y, count })) onTap();
   };
 }

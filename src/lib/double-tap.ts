@@ -1,17 +1,19 @@
 const DOUBLE_TAP_MS = 350;
-/** How far apart the two halves can land. */
-const DRIFT = { thumb: 20, mouse: 2 };
+/** How far a thumb drifts between the two halves. */
+const DRIFT = 20;
 
 export interface Tap {
   at: number;
   x: number;
   y: number;
-  by: keyof typeof DRIFT;
+  /** Its place in a series of clicks, where the system counts them. */
+  count?: number;
 }
 
 function isDouble(first: Tap, second: Tap): boolean {
+  if (second.count === 1) return false;
   const drift = Math.hypot(second.x - first.x, second.y - first.y);
-  return Math.abs(second.at - first.at) < DOUBLE_TAP_MS && drift < DRIFT[second.by];
+  return Math.abs(second.at - first.at) < DOUBLE_TAP_MS && drift < DRIFT;
 }
 
 /**

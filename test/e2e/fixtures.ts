@@ -47,14 +47,6 @@ export function cutOffServer(page: Page) {
   );
 }
 
-/** A script clicks faster than a person, and the app would take two clicks for a double tap. */
-function spaceOutClicks() {
-  let value = 0;
-  const stamp = (click: Event) =>
-    click.isTrusted && Object.defineProperty(click, 'timeStamp', { value: (value += 1000) });
-  addEventListener('click', stamp, true);
-}
-
 export const test = base.extend<{
   /** A company of this test's own: see `newCompany`. */
   company: SeededCompany;
@@ -74,7 +66,6 @@ export const test = base.extend<{
     await use(async (options) => {
       const context = await browser.newContext({ reducedMotion: 'reduce', ...options });
       contexts.push(context);
-      await context.addInitScript(spaceOutClicks);
       context.on('weberror', (error) => errors.push(error.error().stack));
       return context.newPage();
     });
