@@ -67,7 +67,10 @@ export const customerNameSchema = z.string().trim().max(MAX_NAME_LENGTH);
 export const phoneSchema = pasted.refine(
   (typed) => 'number' in parseNumber(typed) && digitsOf(typed).length >= 3,
 );
-const anyEmailSchema = pasted.pipe(mailboxSchema);
+/** Mail programs copy an address as `Name <address>`, and pages as a `mailto:` link. */
+const anyEmailSchema = pasted
+  .overwrite((text) => text.replace(/^[^<>@]*<([^<>]*)>$|^mailto:/i, '$1'))
+  .pipe(mailboxSchema);
 
 /** An address typed on a card. Those that it has may stay: a mail can bring `user@intranet`. */
 export function emailSchema(onCard: string[] = []): z.ZodType<string, string> {

@@ -31,3 +31,18 @@ test.each(['маша@мебель.рф', 'masha@mail.example.xn--p1ai'])(
     expect(emailSchema().parse(typed)).toBe(typed);
   },
 );
+
+test.each([
+  'Lena Vetrova <Lena@example.com>',
+  '"Ветрова, Лена" <lena@example.com> ',
+  'mailto:lena@example.com',
+])('%j pasted on a card gives its address', (pasted) => {
+  expect(emailSchema().parse(pasted)).toBe('lena@example.com');
+});
+
+test.each(['a@example.com, B <b@example.com>', 'A <a@example.com>; B <b@example.com>'])(
+  '%j is refused, so that neither address is dropped',
+  (pasted) => {
+    expect(emailSchema().safeParse(pasted).success).toBe(false);
+  },
+);
