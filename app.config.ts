@@ -1,11 +1,13 @@
 import 'tsx/cjs';
+import { parseProjectEnv } from '@expo/env';
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 import { readFirebaseSettings } from './schemas/firebase-settings';
 import { fills, palettes } from './src/constants/colors';
 
 // Stops a build that would ship with no server behind it.
-readFirebaseSettings(process.env);
+// `expo export` comes here before it has loaded .env.
+readFirebaseSettings({ ...parseProjectEnv(__dirname, { silent: true }).env, ...process.env });
 
 const bundleId = process.env.OFFHOOK_BUNDLE_ID ?? 'app.offhook';
 const microphonePermission = 'Offhook uses the microphone for your work calls.';

@@ -43,6 +43,11 @@ beforeAll(async () => {
 
 afterAll(() => rm(project, { recursive: true, force: true }));
 
+it('finds the settings in .env when the config is read first, as `expo export` does', async () => {
+  const readConfig = "console.log(require('expo/config').getConfig(process.cwd()).exp.name)";
+  expect(await run('tsx', '--eval', readConfig)).toContain('Offhook');
+});
+
 it.each([
   ['android', 'app.offhook.telephony.TelephonyModule'],
   ['apple', '"podName":"OffhookTelephony"'],
