@@ -79,6 +79,8 @@ export class Lease {
   async handOver(send: () => Promise<string | void>): Promise<void> {
     await this.renew(true);
     const providerId = await send().catch(async (error: unknown) => {
+      // A refused request counts towards the provider's rate limit too.
+      this.lastSentAt = Date.now();
       if (error instanceof ChannelError) await this.renew();
       throw error;
     });
