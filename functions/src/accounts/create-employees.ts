@@ -71,12 +71,11 @@ function createEmployees(directory: Directory, admin: Admin, drafts: Draft[]): P
 
   return enrol(directory, admin.companyId, logins, async (scope, signIns) => {
     const { db, tx, companyId } = scope;
-    const [staff, taken, supervisors] = await Promise.all([
-      tx.get(collection(db, 'users').where('companyId', '==', companyId).count()),
-      takenAmong(scope, drafts),
-      namedSupervisors(scope, drafts),
-      requireOpenCompany(scope),
-    ]);
+    // In turn: beside an aborted read, another can fail with an error that is not retried.
+    await requireOpenCompany(scope);
+    const staff = await tx.get(collection(db, 'users').where('companyId', '==', companyId).count());
+    const taken = await takenAmong(scope, drafts);
+    const supervisors = await namedSupervisors(scope, drafts);
     let room = MAX_EMPLOYEES - staff.data().count;
 
     return drafts.map((draft, index): Outcome => {
